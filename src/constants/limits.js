@@ -1,0 +1,9 @@
+export const MAX_ALARM_COUNT = 100;
+export const MAX_CUSTOM_CATEGORY_COUNT = 50;
+export const MAX_LABEL_LENGTH = 40;
+export const MAX_CATEGORY_NAME_LENGTH = 24;
+export const MAX_SOUND_NAME_LENGTH = 40;
+export const MAX_INTERVAL = 365;
+export const MIN_SNOOZE_MINUTES = 1;
+export const MAX_SNOOZE_MINUTES = 30;
+export const DEFAULT_SNOOZE_MINUTES = 9;

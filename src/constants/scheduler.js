@@ -1,0 +1,13 @@
+export const ALARM_EVENT_TYPES = [
+  'fired',
+  'stopped',
+  'snoozed',
+  'missed',
+  'created',
+];
+
+export const RING_WARNINGS = [
+  'fullScreenBlocked',
+  'alarmVolumeMuted',
+  'doNotDisturb',
+];
