@@ -1,0 +1,13 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item>
+        <shape>
+            <gradient
+                android:angle="270"
+                android:centerColor="@color/day_center"
+                android:centerY="0.55"
+                android:endColor="@color/day_end"
+                android:startColor="@color/day_start" />
+        </shape>
+    </item>
+    <item android:drawable="@drawable/ring_glow" />
+</layer-list>
