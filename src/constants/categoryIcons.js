@@ -1,5 +1,6 @@
 import { faBaby } from '@fortawesome/free-solid-svg-icons/faBaby';
 import { faBed } from '@fortawesome/free-solid-svg-icons/faBed';
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faBicycle } from '@fortawesome/free-solid-svg-icons/faBicycle';
 import { faBook } from '@fortawesome/free-solid-svg-icons/faBook';
 import { faBriefcase } from '@fortawesome/free-solid-svg-icons/faBriefcase';
@@ -50,3 +51,7 @@ export const CATEGORY_ICONS = {
   wallet: faWallet,
   star: faStar,
 };
+
+/** An alarm with no category shows a bell. */
+export const getCategoryIcon = category =>
+  category ? CATEGORY_ICONS[category.icon] : faBell;

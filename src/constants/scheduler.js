@@ -11,3 +11,8 @@ export const RING_WARNINGS = [
   'alarmVolumeMuted',
   'doNotDisturb',
 ];
+
+export const MISSED_REASONS = ['unanswered', 'deviceOff', 'clockChanged'];
+
+/** A scheduler call that takes longer counts as unreachable. */
+export const SCHEDULER_TIMEOUT_MS = 15 * 1000;

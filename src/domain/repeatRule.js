@@ -10,6 +10,9 @@ import {
 
 export const LAST_WEEK_OF_MONTH = -1;
 
+/** The values of a monthly rule's `nth`. */
+export const MONTH_WEEK_NUMBERS = [1, 2, 3, 4, LAST_WEEK_OF_MONTH];
+
 // 1970-01-05, a Monday that precedes any date a device clock can show.
 const WEEKLY_ANCHOR_MONDAY = 4;
 
