@@ -1,12 +1,11 @@
 import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
-import { getLocales, uses24HourClock } from 'react-native-localize';
+import { uses24HourClock } from 'react-native-localize';
 import { nativeModule } from './nativeModule';
 
 export const deviceSettings = {
   platform: Platform.OS,
 
   getDisplaySettings: () => ({
-    locale: getLocales()[0].languageTag,
     is24HourClock: uses24HourClock(),
     firstWeekday: nativeModule.getFirstWeekday(),
     fontScale: Dimensions.get('window').fontScale,

@@ -1,0 +1,14 @@
+// Hermes has neither crypto.getRandomValues (uuid) nor Intl.PluralRules (i18next).
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+import './global.css';
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name as appName } from './app.json';
+import { createDeviceServices } from './src/services/createDeviceServices';
+
+const services = createDeviceServices();
+
+const Root = () => <App services={services} />;
+
+AppRegistry.registerComponent(appName, () => Root);

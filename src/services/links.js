@@ -1,0 +1,12 @@
+import { Linking } from 'react-native';
+
+export const links = {
+  getInitialUrl: () => Linking.getInitialURL(),
+
+  addListener: listener => {
+    const subscription = Linking.addEventListener('url', ({ url }) =>
+      listener(url),
+    );
+    return () => subscription.remove();
+  },
+};

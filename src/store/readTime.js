@@ -1,0 +1,5 @@
+/** The `time` argument of the domain functions. */
+export const readTime = clock => ({
+  now: clock.getNow(),
+  timeZone: clock.getTimeZone(),
+});

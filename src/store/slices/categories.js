@@ -1,0 +1,21 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { PRESET_CATEGORIES } from '../../constants/categories';
+import { allDataDeleted } from '../sharedActions';
+
+const categoriesSlice = createSlice({
+  name: 'categories',
+  initialState: PRESET_CATEGORIES,
+  reducers: {
+    categorySaved(categories, { payload: category }) {
+      const index = categories.findIndex(({ id }) => id === category.id);
+      categories[index === -1 ? categories.length : index] = category;
+    },
+    categoryDeleted: (categories, { payload: categoryId }) =>
+      categories.filter(category => category.id !== categoryId),
+  },
+  extraReducers: builder =>
+    builder.addCase(allDataDeleted, () => PRESET_CATEGORIES),
+});
+
+export const { categorySaved, categoryDeleted } = categoriesSlice.actions;
+export default categoriesSlice.reducer;
