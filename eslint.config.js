@@ -5,7 +5,6 @@ const VIEW_LAYERS = ['screens', 'stacks', 'components', 'hooks', 'context'];
 const DEVICE_LIBRARIES = [
   '@callstack/liquid-glass',
   '@dr.pogodin/react-native-fs',
-  '@quidone/react-native-wheel-picker',
   '@react-native-documents/picker',
   'react-native-bootsplash',
   'react-native-localize',
@@ -69,7 +68,7 @@ module.exports = [
   },
   {
     files: ['test/**'],
-    languageOptions: { globals: { jest: 'readonly', expect: 'readonly' } },
+    languageOptions: { globals: { jest: 'readonly', expect: 'readonly', beforeEach: 'readonly' } },
   },
   {
     // Binary audio formats are defined in bit operations.

@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider, useSelector } from 'react-redux';
+import OverlayProvider from './src/components/overlay/OverlayProvider';
+import ToastProvider from './src/components/ToastProvider';
+import { ServicesContext } from './src/context/ServicesContext';
+import i18n from './src/localization/i18n';
+import Recovery from './src/screens/recovery/Recovery';
+import Ringing from './src/screens/ringing/Ringing';
+import RootStack from './src/stacks/RootStack';
+import { createAppStore } from './src/store/createAppStore';
+import { selectIsRinging } from './src/store/selectors';
+import { watchDevice } from './src/store/watchDevice';
+
+const Screens = () => {
+  const isRinging = useSelector(selectIsRinging);
+  return (
+    <ToastProvider>
+      <OverlayProvider topLayer={isRinging && <Ringing />}>
+        <RootStack />
+      </OverlayProvider>
+    </ToastProvider>
+  );
+};
+
+/** `services` is everything that touches the device; see docs/architecture.md. */
+const App = ({ services }) => {
+  const [store] = useState(() => createAppStore(services));
+
+  useEffect(() => {
+    services.appLifecycle.hideSplashScreen();
+    return watchDevice(store, services);
+  }, [services, store]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <Provider store={store}>
+            <I18nextProvider i18n={i18n}>
+              <ErrorBoundary FallbackComponent={Recovery}>
+                <Screens />
+              </ErrorBoundary>
+            </I18nextProvider>
+          </Provider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default App;

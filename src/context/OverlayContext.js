@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+export const OverlayContext = createContext(null);
+
+/**
+ * Returns `openOverlay(Component, props)`, which shows a sheet or dialog and
+ * resolves with the value that it passes to its `onClose` prop: `undefined` when
+ * the user dismisses it.
+ */
+export const useOverlay = () => useContext(OverlayContext);
+
+/** `{ progress, dismiss }` of the enclosing overlay; `progress` runs from 0 to 1. */
+export const OverlayLayerContext = createContext(null);

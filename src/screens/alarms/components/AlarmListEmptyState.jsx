@@ -1,0 +1,44 @@
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { faThumbtack } from '@fortawesome/free-solid-svg-icons/faThumbtack';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import { getCategoryIcon } from '../../../constants/categoryIcons';
+import {
+  ALL_FILTER,
+  PINNED_FILTER,
+  selectCategory,
+} from '../../../store/selectors';
+
+const VARIANTS = {
+  [ALL_FILTER]: { key: 'list.empty', icon: faBell },
+  [PINNED_FILTER]: { key: 'list.emptyPinned', icon: faThumbtack },
+};
+
+const AlarmListEmptyState = ({ filter, onCreate }) => {
+  const { t } = useTranslation();
+  const category = useSelector(state => selectCategory(state, filter));
+  const { key, icon } = VARIANTS[filter] ?? {
+    key: 'list.emptyCategory',
+    icon: getCategoryIcon(category),
+  };
+  return (
+    <EmptyState
+      icon={icon}
+      isCompact={filter !== ALL_FILTER}
+      title={t(`${key}.title`)}
+      message={t(`${key}.message`)}
+    >
+      <Button
+        icon={faPlus}
+        label={t('list.empty.create')}
+        containerClassName="mt-6 min-w-[220px]"
+        onPress={onCreate}
+      />
+    </EmptyState>
+  );
+};
+
+export default AlarmListEmptyState;

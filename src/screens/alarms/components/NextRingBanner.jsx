@@ -1,0 +1,40 @@
+import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import SkyFill from '../../../components/SkyFill';
+import { selectNextRing } from '../../../store/selectors';
+import NextRingCard from './NextRingCard';
+
+const NIGHT_HOUR = 0;
+
+const AllOffCard = () => {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-[134px] flex-row items-center gap-4 overflow-hidden rounded-banner px-5 py-4">
+      <SkyFill hour={NIGHT_HOUR} />
+      <View className="flex-1 gap-1">
+        <AppText size="heading" weight="semibold" tone="on-sky">
+          {t('list.allOff')}
+        </AppText>
+        <AppText size="secondary" tone="on-sky">
+          {t('list.allOffHint')}
+        </AppText>
+      </View>
+      <Icon icon={faMoon} size={40} tone="sun-top" />
+    </View>
+  );
+};
+
+const NextRingBanner = () => {
+  const nextRing = useSelector(selectNextRing, shallowEqual);
+  const hasAlarms = useSelector(state => state.alarms.length > 0);
+  if (nextRing) {
+    return <NextRingCard {...nextRing} />;
+  }
+  return hasAlarms ? <AllOffCard /> : null;
+};
+
+export default NextRingBanner;

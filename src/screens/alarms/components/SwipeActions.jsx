@@ -1,0 +1,94 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import PressableScale from '../../../components/PressableScale';
+
+const ACTION_WIDTH = 72;
+const PANEL_MARGIN = 8;
+
+const FILL_CLASSES = { primary: 'bg-primary', danger: 'bg-danger' };
+
+const ActionButton = ({
+  action: { label, icon, tone = 'primary' },
+  onPress,
+}) => (
+  <PressableScale className="w-[72px] items-center gap-1" onPress={onPress}>
+    <View
+      className={`h-11 w-11 items-center justify-center rounded-full ${FILL_CLASSES[tone]}`}
+    >
+      <Icon icon={icon} tone={`on-${tone}`} />
+    </View>
+    <AppText size={12} weight="medium" className="text-center">
+      {label}
+    </AppText>
+  </PressableScale>
+);
+
+/** Follows the row's edge, since a translucent card would show it underneath. */
+const ActionPanel = ({ side, width, translation, children }) => {
+  const restOffset = side === 'left' ? -width : width;
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: translation.get() + restOffset }],
+  }));
+  return (
+    <Animated.View
+      className={`flex-row items-center ${side === 'left' ? 'justify-end' : ''}`}
+      style={[{ width }, panelStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+};
+
+/** Reveals those of `actions` that have a `swipeSide` beside `children(isSwiped)`. */
+const SwipeActions = ({ actions, children }) => {
+  const swipeableRef = useRef(null);
+  // The buttons mount only during a swipe, which keeps a long list light.
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  const renderActions = (side, translation) => {
+    const sideActions = actions.filter(action => action.swipeSide === side);
+    return (
+      <ActionPanel
+        side={side}
+        width={sideActions.length * ACTION_WIDTH + PANEL_MARGIN}
+        translation={translation}
+      >
+        {isSwiped &&
+          sideActions.map(action => (
+            <ActionButton
+              key={action.name}
+              action={action}
+              onPress={() => {
+                swipeableRef.current.close();
+                action.run();
+              }}
+            />
+          ))}
+      </ActionPanel>
+    );
+  };
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootFriction={8}
+      renderLeftActions={(progress, translation) =>
+        renderActions('left', translation)
+      }
+      renderRightActions={(progress, translation) =>
+        renderActions('right', translation)
+      }
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillOpen={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+    >
+      {children(isSwiped)}
+    </Swipeable>
+  );
+};
+
+export default SwipeActions;

@@ -1,0 +1,71 @@
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { FormikProvider } from 'formik';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import ScrollScreen from '../../components/ScrollScreen';
+import { useAlarmFeedback } from '../../hooks/useAlarmFeedback';
+import { selectAlarm } from '../../store/selectors';
+import AlarmOptions from './components/AlarmOptions';
+import NextRingLine from './components/NextRingLine';
+import RuleCard from './components/RuleCard';
+import TimePicker from './components/TimePicker';
+import { useAlarmForm } from './hooks/useAlarmForm';
+import { useRingPreview } from './hooks/useRingPreview';
+
+/** Route params: `alarmId` to edit, or `initialValues` for a new alarm. */
+const AlarmEditor = ({ route }) => {
+  const { alarmId, initialValues } = route.params ?? {};
+  const { t } = useTranslation();
+  const { deleteAfterConfirmation } = useAlarmFeedback();
+  const scrollRef = useRef(null);
+  const alarm = useSelector(state => selectAlarm(state, alarmId));
+  const { form, save, closeEditor } = useAlarmForm(alarm, initialValues);
+  const preview = useRingPreview(form.values, alarm);
+
+  const handleSave = async () => {
+    const errors = await save();
+    if (errors.date || errors.weekdays || errors.every) {
+      scrollRef.current.scrollTo({ y: 0 });
+    }
+  };
+
+  const handleDelete = async () => {
+    if (await deleteAfterConfirmation(alarm)) {
+      closeEditor();
+    }
+  };
+
+  return (
+    <FormikProvider value={form}>
+      <ScrollScreen
+        scrollRef={scrollRef}
+        title={t(alarmId ? 'editor.editTitle' : 'editor.newTitle')}
+        onSave={handleSave}
+      >
+        <TimePicker />
+        <NextRingLine preview={preview} />
+        <View className="gap-3">
+          <RuleCard preview={preview} />
+          <AlarmOptions />
+          {alarm && (
+            <RowGroup>
+              <ListRow
+                icon={faTrash}
+                tone="danger"
+                title={t('editor.delete')}
+                trailing={null}
+                onPress={handleDelete}
+              />
+            </RowGroup>
+          )}
+        </View>
+      </ScrollScreen>
+    </FormikProvider>
+  );
+};
+
+export default AlarmEditor;

@@ -1,0 +1,59 @@
+import { useField } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import CategoryTile from '../../../components/CategoryTile';
+import ListRow from '../../../components/ListRow';
+import OptionRow from '../../../components/OptionRow';
+import Sheet from '../../../components/overlay/Sheet';
+import RowGroup from '../../../components/RowGroup';
+import { useOverlay } from '../../../context/OverlayContext';
+import { selectCategories, selectCategory } from '../../../store/selectors';
+
+/** Closes with the chosen category's id, which is null for "Uncategorised". */
+const CategorySheet = ({ categoryId, onClose }) => {
+  const { t } = useTranslation();
+  const categories = useSelector(selectCategories);
+  return (
+    <Sheet title={t('editor.category')}>
+      <RowGroup role="radiogroup" aria-label={t('editor.category')}>
+        {[...categories, undefined].map(category => {
+          const id = category?.id ?? null;
+          return (
+            <OptionRow
+              key={String(id)}
+              leading={<CategoryTile category={category} />}
+              title={category?.name ?? t('common.uncategorised')}
+              isSelected={id === categoryId}
+              onPress={() => onClose(id)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Sheet>
+  );
+};
+
+const CategoryField = () => {
+  const { t } = useTranslation();
+  const openOverlay = useOverlay();
+  const [{ value: categoryId }, , { setValue }] = useField('categoryId');
+  const category = useSelector(state => selectCategory(state, categoryId));
+
+  const openSheet = async () => {
+    const chosenId = await openOverlay(CategorySheet, { categoryId });
+    if (chosenId !== undefined) {
+      setValue(chosenId);
+    }
+  };
+
+  return (
+    <ListRow
+      leading={<CategoryTile category={category} />}
+      title={t('editor.category')}
+      value={category?.name ?? t('common.uncategorised')}
+      onPress={openSheet}
+    />
+  );
+};
+
+export default CategoryField;

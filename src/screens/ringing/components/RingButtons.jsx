@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import AppText from '../../../components/AppText';
+import PressableScale from '../../../components/PressableScale';
+import { useToast } from '../../../context/ToastContext';
+import { useAccessibilityFocus } from '../../../hooks/useAccessibilityFocus';
+import { snoozeRing } from '../../../store/thunks/rings';
+
+/** Stop comes first in focus order, and last on screen, under the thumb. */
+const RingButtons = ({ alarm, onStop }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const stopRef = useAccessibilityFocus();
+  const [hasSnoozeFailed, setHasSnoozeFailed] = useState(false);
+  const count = alarm.snoozeMinutes;
+
+  const snooze = async () => {
+    if (await dispatch(snoozeRing(alarm.id))) {
+      showToast({ message: t('ringing.snoozedFor', { count }) });
+    } else {
+      setHasSnoozeFailed(true);
+    }
+  };
+
+  return (
+    <View className="flex-col-reverse gap-3.5">
+      <PressableScale
+        ref={stopRef}
+        pressedScale={0.97}
+        className="min-h-20 items-center justify-center rounded-full bg-on-sky"
+        onPress={onStop}
+      >
+        <AppText size="heading" weight="semibold" tone="on-sky-inverse">
+          {t('ringing.stop')}
+        </AppText>
+      </PressableScale>
+      {alarm.snoozeEnabled && (
+        <PressableScale
+          pressedScale={0.97}
+          className="min-h-16 items-center justify-center rounded-full border border-sky-border bg-sky-shade px-4 py-2"
+          onPress={snooze}
+        >
+          <AppText
+            size="headline"
+            weight="semibold"
+            tone="on-sky"
+            className="text-center"
+          >
+            {hasSnoozeFailed
+              ? t('ringing.snoozeFailed')
+              : t('ringing.snooze', { count })}
+          </AppText>
+        </PressableScale>
+      )}
+    </View>
+  );
+};
+
+export default RingButtons;

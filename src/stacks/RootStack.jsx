@@ -1,0 +1,59 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, useMemo, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { THEME_COLORS } from '../constants/theme';
+import { useIncomingLinks } from '../hooks/useIncomingLinks';
+import { useReducedMotion } from '../hooks/useStatus';
+import { useThemeName } from '../hooks/useTheme';
+import AlarmList from '../screens/alarms/AlarmList';
+import AlarmEditor from '../screens/editor/AlarmEditor';
+import PermissionHelp from '../screens/permission/PermissionHelp';
+
+const Stack = createNativeStackNavigator();
+
+const createNavigationTheme = themeName => {
+  const theme = themeName === 'dark' ? DarkTheme : DefaultTheme;
+  return {
+    ...theme,
+    colors: { ...theme.colors, background: THEME_COLORS[themeName].page },
+  };
+};
+
+// A link to another alarm opens a second editor instead of reusing the first.
+const getEditorId = ({ params }) => params?.alarmId ?? 'new';
+
+const RootStack = () => {
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const themeName = useThemeName();
+  const theme = useMemo(() => createNavigationTheme(themeName), [themeName]);
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  useIncomingLinks(navigationRef, isReady);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={() => setIsReady(true)}
+    >
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="AlarmList" component={AlarmList} />
+        <Stack.Screen
+          name="AlarmEditor"
+          component={AlarmEditor}
+          getId={getEditorId}
+        />
+        <Stack.Screen name="PermissionHelp" component={PermissionHelp} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default memo(RootStack);
