@@ -4,7 +4,7 @@ import { readFile } from './browserSoundFiles';
 
 let currentAudio = null;
 
-const getAudioUrl = async fileUri => {
+export const getAudioUrl = async fileUri => {
   const { isBuiltIn, fileName } = parseSoundUri(fileUri);
   return isBuiltIn
     ? `/files/sounds/${fileName}`
