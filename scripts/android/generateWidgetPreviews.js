@@ -3,11 +3,11 @@ require('@babel/register');
 const fs = require('node:fs');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
+const { findChromium } = require('../../e2e/support/findChromium');
 const { CATEGORY_ICONS } = require('../../src/constants/categoryIcons');
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'android/app/src/main/res/drawable-nodpi');
-const CHROMIUM_PATH = process.env.CHROMIUM_PATH ?? '/usr/bin/chromium';
 
 const SAMPLE_ROWS = [
   ['cloud-sun', 'Wake up', 'Tue 7:30 AM'],
@@ -73,7 +73,7 @@ const PREVIEWS = {
 };
 
 const generatePreviews = async () => {
-  const browser = await chromium.launch({ executablePath: CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage({ deviceScaleFactor: 2 });
     for (const [size, [style, content]] of Object.entries(PREVIEWS)) {
