@@ -1,8 +1,11 @@
+import { View } from 'react-native';
 import { useStatus } from '../hooks/useStatus';
 import { formatTimeParts } from '../localization/formatTime';
 import AppText from './AppText';
 
 export const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] };
+
+const MIN_PERIOD_SIZE = 15;
 
 /**
  * A time of day with a smaller AM or PM. It grows with the user's text size only
@@ -12,29 +15,27 @@ const ClockTime = ({ time, size, maxSize = size, tone }) => {
   const fontScale = useStatus('fontScale');
   const { digits, period } = formatTimeParts(time, useStatus('is24HourClock'));
   const fontSize = Math.min(size * Math.max(fontScale, 1), maxSize);
-  const periodStyle = {
-    fontSize: Math.max(15, fontSize * 0.38),
-    letterSpacing: 0,
-  };
   return (
-    <AppText
-      size={fontSize}
-      weight="medium"
-      tone={tone}
-      style={{ ...TABULAR_FIGURES, letterSpacing: fontSize * -0.03 }}
-    >
-      {digits}
+    <View className="flex-row items-baseline">
+      <AppText
+        size={fontSize}
+        weight="medium"
+        tone={tone}
+        style={{ ...TABULAR_FIGURES, letterSpacing: fontSize * -0.03 }}
+      >
+        {digits}
+      </AppText>
       {period && (
         <AppText
-          size={fontSize}
+          size={Math.max(MIN_PERIOD_SIZE, fontSize * 0.38)}
           weight="medium"
           tone={tone}
-          style={periodStyle}
+          className="pl-1"
         >
-          {`\u00A0${period}`}
+          {period}
         </AppText>
       )}
-    </AppText>
+    </View>
   );
 };
 

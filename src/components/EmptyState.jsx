@@ -32,7 +32,7 @@ const EmptyState = ({
     >
       {title}
     </AppText>
-    <AppText tone="muted" className="mt-2 max-w-[300px] text-center">
+    <AppText tone="muted" className="mt-2 max-w-[280px] text-center">
       {message}
     </AppText>
     {children}

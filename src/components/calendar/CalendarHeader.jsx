@@ -13,7 +13,7 @@ import AppText from '../AppText';
 import IconButton from '../IconButton';
 
 /** `month` (an XDate) and `addMonth` come from react-native-calendars. */
-const CalendarHeader = ({ month, addMonth }) => {
+const CalendarHeader = ({ month, addMonth, minDate }) => {
   const { t } = useTranslation();
   const firstWeekday = useStatus('firstWeekday');
   const monthIndex = getMonthIndex(toEpochDay(month.toString('yyyy-MM-dd')));
@@ -28,6 +28,9 @@ const CalendarHeader = ({ month, addMonth }) => {
           size={14}
           tone="primary"
           label={t('calendar.previousMonth')}
+          disabled={
+            Boolean(minDate) && monthIndex <= getMonthIndex(toEpochDay(minDate))
+          }
           onPress={() => addMonth(-1)}
         />
         <IconButton

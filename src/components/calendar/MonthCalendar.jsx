@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
-import { Calendar } from 'react-native-calendars';
+// The package index adds moment, all of lodash and a list library to the bundle.
+import Calendar from 'react-native-calendars/src/calendar';
 import { useStatus } from '../../hooks/useStatus';
 import CalendarDay from './CalendarDay';
 import CalendarHeader from './CalendarHeader';
@@ -17,6 +18,14 @@ const Day = ({ date }) => (
   <CalendarDay date={date.dateString} {...useContext(DayPropsContext)} />
 );
 
+const Header = ({ month, addMonth }) => (
+  <CalendarHeader
+    month={month}
+    addMonth={addMonth}
+    minDate={useContext(DayPropsContext).minDate}
+  />
+);
+
 /**
  * A month in the locale's week order; all dates are ISO dates.
  * `getDayMarks(date)` may return `{ colorHexes, description }` for a day's dots.
@@ -31,7 +40,7 @@ const MonthCalendar = ({ onMonthChange, ...dayProps }) => {
         firstDay={firstWeekday % 7}
         hideExtraDays
         theme={THEME}
-        customHeader={CalendarHeader}
+        customHeader={Header}
         dayComponent={Day}
         onMonthChange={({ year, month }) =>
           onMonthChange?.(year * 12 + month - 1)

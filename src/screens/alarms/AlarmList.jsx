@@ -20,6 +20,7 @@ import AlarmListEmptyState from './components/AlarmListEmptyState';
 import AlarmListHeader from './components/AlarmListHeader';
 import AlarmRow from './components/AlarmRow';
 import FilterChips from './components/FilterChips';
+import PauseCategoryButton from './components/PauseCategoryButton';
 import PinnedSection from './components/PinnedSection';
 import RowTransition from './components/RowTransition';
 import Toolbar from './components/Toolbar';
@@ -66,6 +67,7 @@ const AlarmList = () => {
           onChange={setChosenFilter}
         />
       )}
+      <PauseCategoryButton filter={filter} />
       {pinnedIds.length > 0 && (
         <PinnedSection alarmIds={pinnedIds} listRef={listRef} />
       )}
@@ -74,6 +76,7 @@ const AlarmList = () => {
           <SectionTitle>{t('list.others')}</SectionTitle>
         </View>
       )}
+      {pinnedIds.length === 0 && <View className="h-1" />}
     </View>
   );
 

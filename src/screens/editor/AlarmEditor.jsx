@@ -7,9 +7,11 @@ import { useSelector } from 'react-redux';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import ScrollScreen from '../../components/ScrollScreen';
+import { canExclude } from '../../domain/exclusions';
 import { useAlarmFeedback } from '../../hooks/useAlarmFeedback';
 import { selectAlarm } from '../../store/selectors';
 import AlarmOptions from './components/AlarmOptions';
+import ExclusionOptions from './components/ExclusionOptions';
 import NextRingLine from './components/NextRingLine';
 import RuleCard from './components/RuleCard';
 import TimePicker from './components/TimePicker';
@@ -51,6 +53,9 @@ const AlarmEditor = ({ route }) => {
         <View className="gap-3">
           <RuleCard preview={preview} />
           <AlarmOptions />
+          {alarm && canExclude(alarm) && form.values.mode !== 'once' && (
+            <ExclusionOptions alarm={alarm} canSkip={!preview.isRescheduled} />
+          )}
           {alarm && (
             <RowGroup>
               <ListRow

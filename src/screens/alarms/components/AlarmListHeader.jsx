@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { useStatus } from '../../../hooks/useStatus';
 import { formatLongDate } from '../../../localization/formatDate';
+import MissedNotice from './MissedNotice';
 import NextRingBanner from './NextRingBanner';
 import Notices from './Notices';
 
@@ -26,6 +27,7 @@ const AlarmListHeader = () => {
         </AppText>
       </View>
       <Notices />
+      <MissedNotice />
       <NextRingBanner />
     </View>
   );

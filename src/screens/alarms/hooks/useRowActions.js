@@ -13,6 +13,7 @@ import {
   pinnedAlarmsReordered,
 } from '../../../store/slices/alarms';
 import { duplicateAlarm } from '../../../store/thunks/alarms';
+import { useExclusionActions } from './useExclusionActions';
 
 /**
  * What can be done to a row: `{ name, label, icon, tone, swipeSide, run }` each.
@@ -24,6 +25,8 @@ export const useRowActions = (alarm, previousId, nextId) => {
   const dispatch = useDispatch();
   const showToast = useToast();
   const { announceAlarmLimit, deleteAfterConfirmation } = useAlarmFeedback();
+
+  const exclusionActions = useExclusionActions(alarm);
 
   const runDuplicate = () =>
     dispatch(duplicateAlarm(alarm.id))
@@ -38,6 +41,7 @@ export const useRowActions = (alarm, previousId, nextId) => {
       swipeSide: 'left',
       run: () => dispatch(pinToggled(alarm.id)),
     },
+    ...exclusionActions,
     previousId && {
       name: 'moveUp',
       label: t('actions.moveUp'),

@@ -2,8 +2,10 @@ import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { useTranslation } from 'react-i18next';
 import { getLocalTime } from '../../../domain/localTime';
+import { RANGE_ICONS, useCurrentRanges } from '../../../hooks/useExclusions';
 import { useStatus } from '../../../hooks/useStatus';
 import { useTimeZone } from '../../../hooks/useTime';
+import { formatRange } from '../../../localization/formatRange';
 import { formatTime } from '../../../localization/formatTime';
 import { useIsFlagged } from './useIsFlagged';
 
@@ -13,6 +15,8 @@ export const useRowStatuses = (alarm, snooze) => {
   const timeZone = useTimeZone();
   const is24HourClock = useStatus('is24HourClock');
   const isFlagged = useIsFlagged(alarm);
+  const today = useStatus('today');
+  const ranges = useCurrentRanges(alarm);
   return [
     isFlagged && {
       icon: faBellSlash,
@@ -29,5 +33,10 @@ export const useRowStatuses = (alarm, snooze) => {
         ),
       }),
     },
+    ...ranges.map(range => ({
+      icon: RANGE_ICONS[range.kind],
+      tone: 'warning',
+      text: formatRange(range, today),
+    })),
   ].filter(Boolean);
 };

@@ -54,7 +54,7 @@ const Wheel = ({ label, items, value, width, onChange }) => {
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
     >
-      <View aria-hidden className="overflow-hidden">
+      <View aria-hidden className="h-[184px] justify-center overflow-hidden">
         <WheelPicker
           key={picker.key}
           data={items}
