@@ -13,6 +13,7 @@ import Ringing from './src/screens/ringing/Ringing';
 import RootStack from './src/stacks/RootStack';
 import { createAppStore } from './src/store/createAppStore';
 import { selectIsRinging } from './src/store/selectors';
+import { cleanUpSoundFiles } from './src/store/thunks/sounds';
 import { watchDevice } from './src/store/watchDevice';
 
 const Screens = () => {
@@ -32,6 +33,7 @@ const App = ({ services }) => {
 
   useEffect(() => {
     services.appLifecycle.hideSplashScreen();
+    store.dispatch(cleanUpSoundFiles());
     return watchDevice(store, services);
   }, [services, store]);
 

@@ -12,8 +12,15 @@ import { useIncomingLinks } from '../hooks/useIncomingLinks';
 import { useReducedMotion } from '../hooks/useStatus';
 import { useThemeName } from '../hooks/useTheme';
 import AlarmList from '../screens/alarms/AlarmList';
+import Categories from '../screens/categories/Categories';
+import CategoryEditor from '../screens/categories/CategoryEditor';
 import AlarmEditor from '../screens/editor/AlarmEditor';
 import PermissionHelp from '../screens/permission/PermissionHelp';
+import Licenses from '../screens/settings/Licenses';
+import Settings from '../screens/settings/Settings';
+import WidgetsInfo from '../screens/settings/WidgetsInfo';
+import SoundPicker from '../screens/sounds/SoundPicker';
+import Upcoming from '../screens/upcoming/Upcoming';
 
 const Stack = createNativeStackNavigator();
 
@@ -51,6 +58,13 @@ const RootStack = () => {
           getId={getEditorId}
         />
         <Stack.Screen name="PermissionHelp" component={PermissionHelp} />
+        <Stack.Screen name="Upcoming" component={Upcoming} />
+        <Stack.Screen name="SoundPicker" component={SoundPicker} />
+        <Stack.Screen name="Categories" component={Categories} />
+        <Stack.Screen name="CategoryEditor" component={CategoryEditor} />
+        <Stack.Screen name="Settings" component={Settings} />
+        <Stack.Screen name="WidgetsInfo" component={WidgetsInfo} />
+        <Stack.Screen name="Licenses" component={Licenses} />
       </Stack.Navigator>
     </NavigationContainer>
   );

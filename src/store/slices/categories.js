@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { PRESET_CATEGORIES } from '../../constants/categories';
+import { MAX_CUSTOM_CATEGORY_COUNT } from '../../constants/limits';
 import { allDataDeleted } from '../sharedActions';
 
 const categoriesSlice = createSlice({
@@ -16,6 +17,10 @@ const categoriesSlice = createSlice({
   extraReducers: builder =>
     builder.addCase(allDataDeleted, () => PRESET_CATEGORIES),
 });
+
+export const selectIsCategoryLimitReached = state =>
+  state.categories.filter(category => !category.preset).length >=
+  MAX_CUSTOM_CATEGORY_COUNT;
 
 export const { categorySaved, categoryDeleted } = categoriesSlice.actions;
 export default categoriesSlice.reducer;

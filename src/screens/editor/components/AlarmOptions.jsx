@@ -11,6 +11,7 @@ import ToggleRow from '../../../components/ToggleRow';
 import { MAX_LABEL_LENGTH } from '../../../constants/limits';
 import { useLargeText } from '../../../hooks/useStatus';
 import CategoryField from './CategoryField';
+import SoundField from './SoundField';
 
 const AlarmOptions = () => {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ const AlarmOptions = () => {
         }
       />
       <CategoryField />
+      <SoundField />
       <ToggleRow
         icon={faClockRotateLeft}
         title={t('editor.snooze')}

@@ -1,16 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import CategoryTile from '../../../components/CategoryTile';
 import ListRow from '../../../components/ListRow';
+import NewCategoryRow from '../../../components/NewCategoryRow';
 import OptionRow from '../../../components/OptionRow';
 import Sheet from '../../../components/overlay/Sheet';
 import RowGroup from '../../../components/RowGroup';
 import { useOverlay } from '../../../context/OverlayContext';
+import { useRouteResult } from '../../../hooks/useRouteResult';
 import { selectCategories, selectCategory } from '../../../store/selectors';
 
 /** Closes with the chosen category's id, which is null for "Uncategorised". */
-const CategorySheet = ({ categoryId, onClose }) => {
+const CategorySheet = ({ categoryId, onCreate, onClose }) => {
   const { t } = useTranslation();
   const categories = useSelector(selectCategories);
   return (
@@ -29,18 +32,31 @@ const CategorySheet = ({ categoryId, onClose }) => {
           );
         })}
       </RowGroup>
+      <RowGroup>
+        <NewCategoryRow
+          onPress={() => {
+            onClose();
+            onCreate();
+          }}
+        />
+      </RowGroup>
     </Sheet>
   );
 };
 
 const CategoryField = () => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openOverlay = useOverlay();
   const [{ value: categoryId }, , { setValue }] = useField('categoryId');
   const category = useSelector(state => selectCategory(state, categoryId));
+  const resultTarget = useRouteResult('createdCategoryId', setValue);
 
   const openSheet = async () => {
-    const chosenId = await openOverlay(CategorySheet, { categoryId });
+    const chosenId = await openOverlay(CategorySheet, {
+      categoryId,
+      onCreate: () => navigation.navigate('CategoryEditor', { resultTarget }),
+    });
     if (chosenId !== undefined) {
       setValue(chosenId);
     }

@@ -1,0 +1,21 @@
+import { CATEGORY_COLORS } from '../constants/categories';
+import { validateName } from './names';
+import { categorySchema } from './schemas';
+
+const DEFAULT_ICON = 'star';
+
+/** The values of `category`; a new one gets the first color that none of `categories` has. */
+export const createCategoryFormValues = (category, categories) => {
+  const unusedColor = CATEGORY_COLORS.find(({ light }) =>
+    categories.every(({ colorHex }) => colorHex !== light),
+  );
+  return {
+    name: category?.name ?? '',
+    colorHex: category?.colorHex ?? (unusedColor ?? CATEGORY_COLORS[0]).light,
+    icon: category?.icon ?? DEFAULT_ICON,
+  };
+};
+
+/** Returns `{ [fieldName]: messageKey }`, empty when `values` can be saved. */
+export const validateCategoryFormValues = (values, takenNames) =>
+  validateName(values.name, categorySchema, takenNames, 'categories.nameTaken');

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import CategoryTile from '../../../components/CategoryTile';
+import ListRow from '../../../components/ListRow';
+import { useAlarmCount } from '../../../hooks/useAlarmCount';
+
+export const CATEGORY_TILE_SIZE = 40;
+
+/** `category` is undefined for "Uncategorised". */
+const CategoryRow = ({ category, onPress }) => {
+  const { t } = useTranslation();
+  const alarmCount = useAlarmCount('categoryId', category?.id ?? null);
+  const title = category?.name ?? t('common.uncategorised');
+  const subtitle = t('categories.alarmCount', { count: alarmCount });
+  return (
+    <ListRow
+      accessible
+      leading={<CategoryTile category={category} size={CATEGORY_TILE_SIZE} />}
+      title={title}
+      subtitle={subtitle}
+      onPress={onPress}
+    />
+  );
+};
+
+export default CategoryRow;
