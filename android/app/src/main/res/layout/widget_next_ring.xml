@@ -26,39 +26,48 @@
             android:textSize="14sp" />
     </LinearLayout>
 
-    <!-- RemoteViews allows no Space. -->
     <FrameLayout
         android:layout_width="match_parent"
         android:layout_height="0dp"
-        android:layout_weight="1" />
+        android:layout_weight="1">
 
-    <TextView
-        android:id="@+id/widget_day"
-        style="@style/WidgetText"
-        android:layout_width="match_parent"
-        android:layout_height="wrap_content" />
+        <!-- Under wrap_content the time's weight only shrinks it, so a short widget keeps its countdown. -->
+        <LinearLayout
+            android:layout_width="match_parent"
+            android:layout_height="wrap_content"
+            android:layout_gravity="bottom"
+            android:orientation="vertical">
 
-    <TextView
-        android:id="@+id/widget_time"
-        style="@style/WidgetTextStrong"
-        android:layout_width="match_parent"
-        android:layout_height="50dp"
-        android:autoSizeMaxTextSize="42dp"
-        android:autoSizeMinTextSize="18dp"
-        android:autoSizeTextType="uniform"
-        android:ellipsize="none"
-        android:gravity="center_vertical" />
+            <TextView
+                android:id="@+id/widget_day"
+                style="@style/WidgetText"
+                android:layout_width="match_parent"
+                android:layout_height="wrap_content" />
 
-    <Chronometer
-        android:id="@+id/widget_countdown"
-        style="@style/WidgetTextStrong"
-        android:layout_width="match_parent"
-        android:layout_height="wrap_content" />
+            <TextView
+                android:id="@+id/widget_time"
+                style="@style/WidgetTextStrong"
+                android:layout_width="match_parent"
+                android:layout_height="50dp"
+                android:layout_weight="1"
+                android:autoSizeMaxTextSize="42dp"
+                android:autoSizeMinTextSize="18dp"
+                android:autoSizeTextType="uniform"
+                android:ellipsize="none"
+                android:gravity="center_vertical" />
 
-    <TextView
-        android:id="@+id/widget_day_count"
-        style="@style/WidgetTextStrong"
-        android:layout_width="match_parent"
-        android:layout_height="wrap_content"
-        android:visibility="gone" />
+            <Chronometer
+                android:id="@+id/widget_countdown"
+                style="@style/WidgetTextStrong"
+                android:layout_width="match_parent"
+                android:layout_height="wrap_content" />
+
+            <TextView
+                android:id="@+id/widget_day_count"
+                style="@style/WidgetTextStrong"
+                android:layout_width="match_parent"
+                android:layout_height="wrap_content"
+                android:visibility="gone" />
+        </LinearLayout>
+    </FrameLayout>
 </LinearLayout>
