@@ -59,7 +59,8 @@ export const toFormValues = (alarm, { now, timeZone }) => ({
 });
 
 const toRule = (values, { now, timeZone }) => {
-  const { mode, weekdays, every, unit, startDate, monthlyKind } = values;
+  const { mode, every, unit, startDate, monthlyKind } = values;
+  const weekdays = [...values.weekdays].sort();
   switch (mode) {
     case 'once':
       return {

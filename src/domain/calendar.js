@@ -23,7 +23,9 @@ export const toIsoDate = epochDay =>
   new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
 
 export const isIsoDate = value =>
-  /^\d{4}-\d{2}-\d{2}$/.test(value) && toIsoDate(toEpochDay(value)) === value;
+  typeof value === 'string' &&
+  /^\d{4}-\d{2}-\d{2}$/.test(value) &&
+  toIsoDate(toEpochDay(value)) === value;
 
 export const addDays = (isoDate, dayCount) =>
   toIsoDate(toEpochDay(isoDate) + dayCount);

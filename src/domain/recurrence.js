@@ -16,6 +16,15 @@ export const parseOccurrenceKey = occurrenceKey => ({
   minute: Number(occurrenceKey.slice(14, 16)),
 });
 
+/** The epoch day of `occurrenceKey`, or `null` unless it has `alarm`'s time. */
+export const getOccurrenceDay = (alarm, occurrenceKey) => {
+  if (!occurrenceKey) {
+    return null;
+  }
+  const { epochDay, hour, minute } = parseOccurrenceKey(occurrenceKey);
+  return hour === alarm.hour && minute === alarm.minute ? epochDay : null;
+};
+
 /** The skip or pause of `alarm` that contains `epochDay`, if any. */
 export const findExcludedRange = (alarm, epochDay) =>
   alarm.excludedRanges?.find(
@@ -30,7 +39,7 @@ export const findExcludedRange = (alarm, epochDay) =>
  */
 export const getNextOccurrence = (alarm, now, timeZone) => {
   const findDay = createDayFinder(alarm.rule);
-  const lastFiredDay = alarm.lastFiredKey && toEpochDay(alarm.lastFiredKey);
+  const lastFiredDay = getOccurrenceDay(alarm, alarm.lastFiredKey);
   // A DST gap that ends at midnight moves yesterday's ring into today.
   let epochDay = findDay(getLocalEpochDay(now, timeZone) - 1);
   while (epochDay !== Infinity) {

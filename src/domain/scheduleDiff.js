@@ -9,20 +9,23 @@ import { getNextFireAt } from './recurrence';
 const indexByAlarmId = items =>
   new Map(items.map(item => [item.alarmId, item]));
 
-const isAwaitingLateRing = (entry, lastFiredKey, now) =>
+/** Whether `entry` is overdue, can still ring, and has not fired or been skipped. */
+const isAwaitingLateRing = (alarm, entry, { now, timeZone }) =>
   Boolean(entry?.fireAt) &&
   entry.fireAt <= now &&
   now - entry.fireAt < OVERDUE_LIMIT_MS &&
-  entry.occurrenceKey !== lastFiredKey;
+  getNextFireAt(alarm, entry.fireAt - 1, timeZone) === entry.fireAt;
 
-const refreshAlarm = (alarm, entry, { now, timeZone }) => {
+const refreshAlarm = (alarm, entry, time) => {
   if (!alarm.enabled && !alarm.isExpired) {
     return alarm;
   }
   const lastFiredKey = entry?.lastFiredKey ?? alarm.lastFiredKey;
-  const fireAt = isAwaitingLateRing(entry, lastFiredKey, now)
+  const firedAlarm =
+    lastFiredKey === alarm.lastFiredKey ? alarm : { ...alarm, lastFiredKey };
+  const fireAt = isAwaitingLateRing(firedAlarm, entry, time)
     ? entry.fireAt
-    : getNextFireAt({ ...alarm, lastFiredKey }, now, timeZone);
+    : getNextFireAt(firedAlarm, time.now, time.timeZone);
   const enabled = fireAt !== null;
   const changes = {
     enabled,
@@ -97,8 +100,15 @@ export const diffSchedule = (alarms, snapshot, scheduledAlarms) => {
   const snapshotAlarmsById = new Map(
     snapshot.alarms.map(alarm => [alarm.id, alarm]),
   );
+  const expiredAlarmIds = new Set(
+    alarms.filter(alarm => alarm.isExpired).map(alarm => alarm.id),
+  );
   const cancellations = scheduledAlarms
-    .filter(entry => !snapshotAlarmsById.has(entry.alarmId))
+    .filter(
+      ({ alarmId, ring }) =>
+        !snapshotAlarmsById.has(alarmId) ||
+        (expiredAlarmIds.has(alarmId) && !ring),
+    )
     .map(entry => entry.systemAlarmId);
   const requests = alarms
     .filter(alarm => alarm.enabled)

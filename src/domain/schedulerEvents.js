@@ -2,13 +2,15 @@
 import { MAX_LABEL_LENGTH } from '../constants/limits';
 import { normalizeText, truncateText } from '../utils/text';
 import { createAlarm } from './alarm';
+import { getOccurrenceDay } from './recurrence';
+import { alarmFieldsSchema, isValid } from './schemas';
 
 const MAX_MISSED_RING_COUNT = 20;
 const RING_EVENT_TYPES = ['fired', 'snoozed', 'stopped'];
 
-const createVoiceAlarm = (event, settings, time) => {
-  const { hour, minute, label, date, weekdays } = event.alarm;
-  const fields = {
+const toVoiceAlarmFields = (event, settings) => {
+  const { hour, minute, label, date, weekdays } = event.alarm ?? {};
+  return {
     hour,
     minute,
     label: truncateText(normalizeText(label ?? ''), MAX_LABEL_LENGTH),
@@ -19,15 +21,18 @@ const createVoiceAlarm = (event, settings, time) => {
     pinned: false,
     rule: date
       ? { mode: 'once', date }
-      : { mode: 'weekly', weekdays: [...weekdays].sort() },
+      : { mode: 'weekly', weekdays: [...(weekdays ?? [])].sort() },
   };
-  return createAlarm(event.alarmId, fields, time);
 };
 
-/** A snooze can outlive the next ring, so only `fired` replaces a known key. */
+/**
+ * A snooze can outlive an edit of the time and the next ring, so the key must
+ * have the alarm's time, and only `fired` replaces a later key.
+ */
 const isLatestRing = (event, alarm) =>
   RING_EVENT_TYPES.includes(event.type) &&
   event.scheduleRevision === alarm.scheduleRevision &&
+  getOccurrenceDay(alarm, event.occurrenceKey) !== null &&
   (event.type === 'fired' || event.occurrenceKey > (alarm.lastFiredKey ?? ''));
 
 export const applyEventsToAlarms = (alarms, events, settings, time) => {
@@ -35,7 +40,11 @@ export const applyEventsToAlarms = (alarms, events, settings, time) => {
   for (const event of events) {
     const alarm = alarmsById.get(event.alarmId);
     if (event.type === 'created' && !alarm) {
-      alarmsById.set(event.alarmId, createVoiceAlarm(event, settings, time));
+      const fields = toVoiceAlarmFields(event, settings);
+      // An event that threw here would stay in the log and fail every sync.
+      if (isValid(alarmFieldsSchema, fields)) {
+        alarmsById.set(event.alarmId, createAlarm(event.alarmId, fields, time));
+      }
     } else if (alarm && isLatestRing(event, alarm)) {
       alarmsById.set(alarm.id, { ...alarm, lastFiredKey: event.occurrenceKey });
     }
@@ -45,11 +54,12 @@ export const applyEventsToAlarms = (alarms, events, settings, time) => {
 
 /** Returns `missedRings`, oldest first, with those that `events` report. */
 export const appendMissedRings = (missedRings, events, alarms) => {
+  const alarmsById = new Map(alarms.map(alarm => [alarm.id, alarm]));
   const newMissedRings = events
     .filter(event => event.type === 'missed')
     .filter(event => !missedRings.some(({ id }) => id === event.id))
     .flatMap(({ id, alarmId, occurrenceKey, reason }) => {
-      const alarm = alarms.find(item => item.id === alarmId);
+      const alarm = alarmsById.get(alarmId);
       return alarm ? [{ id, label: alarm.label, occurrenceKey, reason }] : [];
     });
   return [...missedRings, ...newMissedRings].slice(-MAX_MISSED_RING_COUNT);

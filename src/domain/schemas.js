@@ -137,6 +137,9 @@ export const missedRingSchema = object({
 
 export const eventIdSchema = requiredString;
 
+export const isValid = (schema, value) =>
+  schema.isValidSync(value, { strict: true });
+
 /** Returns `{ [fieldName]: messageKey }`, empty when `value` fits `schema`. */
 export const getFieldErrors = (schema, value) => {
   try {

@@ -38,6 +38,9 @@ const getDatePattern = (rule, today) => {
   return { anchorDates: anchorDays.map(toIsoDate), periodDays };
 };
 
+/** An expired alarm rings if the clock goes back, also with the app closed. */
+const canRing = alarm => alarm.enabled || Boolean(alarm.isExpired);
+
 const toSnapshotCategory = ({ name, colorHex, icon }) => ({
   name,
   colorHex,
@@ -58,7 +61,7 @@ export const createSnapshotAlarm = (alarm, { category, soundUri, today }) => {
   };
   return {
     id: alarm.id,
-    enabled: alarm.enabled,
+    enabled: canRing(alarm),
     hour: alarm.hour,
     minute: alarm.minute,
     ...getDatePattern(alarm.rule, today),
@@ -89,7 +92,7 @@ export const createSnapshot = ({
     gradualVolume: settings.gradualVolume,
     alarmCount: alarms.length,
     alarms: alarms
-      .filter(alarm => alarm.enabled || activeAlarmIds.has(alarm.id))
+      .filter(alarm => canRing(alarm) || activeAlarmIds.has(alarm.id))
       .map(alarm =>
         createSnapshotAlarm(alarm, {
           category: categoriesById.get(alarm.categoryId),

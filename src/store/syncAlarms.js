@@ -16,7 +16,7 @@ import { TIMEOUT_CODE, createSchedulerCaller } from './callScheduler';
 import { readTime } from './readTime';
 import { selectActiveRings, selectAllSounds } from './selectors';
 import { collectionsSynced } from './sharedActions';
-import { scheduleSettled } from './slices/alarms';
+import { schedulesSettled } from './slices/alarms';
 import { statusChanged } from './slices/status';
 
 export const readCalendarStatus = clock => {
@@ -40,9 +40,8 @@ const storeChangedCollections = ({ dispatch, getState }, collections) => {
 const applySchedulerState = (context, events, scheduledAlarms) => {
   const state = context.getState();
   const time = readTime(context.clock);
-  const newEvents = events.filter(
-    event => !state.appliedEventIds.includes(event.id),
-  );
+  const appliedEventIds = new Set(state.appliedEventIds);
+  const newEvents = events.filter(event => !appliedEventIds.has(event.id));
   const alarms = refreshAlarms(
     applyEventsToAlarms(state.alarms, newEvents, state.settings, time),
     scheduledAlarms,
@@ -82,14 +81,62 @@ const runCalls = async calls => {
   return isSuccessful;
 };
 
-const scheduleAlarm = async ({ call, dispatch }, request) => {
-  const { alarmId, fireAt, soundUri } = request;
-  let systemAlarmId = null;
+/** Stores the results in one action, since each action writes all alarms. */
+const scheduleAlarms = async ({ call, dispatch }, requests) => {
+  const resultsByAlarmId = {};
   try {
-    systemAlarmId = await call('schedule', alarmId, fireAt, soundUri);
+    return await runCalls(
+      requests.map(({ alarmId, fireAt, soundUri }) => async () => {
+        const result = { fireAt, systemAlarmId: null };
+        resultsByAlarmId[alarmId] = result;
+        result.systemAlarmId = await call(
+          'schedule',
+          alarmId,
+          fireAt,
+          soundUri,
+        );
+      }),
+    );
   } finally {
-    dispatch(scheduleSettled({ alarmId, fireAt, systemAlarmId }));
+    if (requests.length > 0) {
+      dispatch(schedulesSettled(resultsByAlarmId));
+    }
   }
+};
+
+/** Makes the system match the store, and returns whether every call succeeded. */
+const updateScheduler = async (context, scheduledAlarms) => {
+  const { call, getState } = context;
+  const state = getState();
+  const { alarms, appliedEventIds, ringEvents, status } = state;
+  const snapshot = selectSnapshot(state);
+  const { cancellations, requests } = diffSchedule(
+    alarms,
+    snapshot,
+    scheduledAlarms,
+  );
+  const callEach = (methodName, values) =>
+    runCalls(values.map(value => () => call(methodName, value)));
+  const stoppedAlarmIds = ringEvents
+    .filter(ring => ring.state === 'stopped')
+    .map(ring => ring.alarmId);
+
+  // Stopping and cancelling need no snapshot, so they work on a full disk too.
+  const areRingsStopped = await callEach('stopAlarm', stoppedAlarmIds);
+  const isSnapshotWritten = await callEach('writeSnapshot', [snapshot]);
+  const areEntriesCancelled = await callEach('cancel', cancellations);
+  if (!isSnapshotWritten) {
+    return false;
+  }
+  const areAlarmsScheduled = await scheduleAlarms(
+    context,
+    status.permission === 'granted' ? requests : [],
+  );
+  // An event stays in the log until its effect is in storage and the snapshot.
+  if (appliedEventIds.length > 0 && !status.hasStorageError) {
+    await call('acknowledgeEvents', appliedEventIds);
+  }
+  return areRingsStopped && areEntriesCancelled && areAlarmsScheduled;
 };
 
 /** Returns whether the system now matches the store. */
@@ -99,8 +146,9 @@ const reconcile = async context => {
     await call('clearData');
     dispatch(statusChanged({ isNativeClearPending: false }));
   }
-  const permission = await call('getPermissionStatus');
-  dispatch(statusChanged({ permission }));
+  dispatch(statusChanged({ permission: await call('getPermissionStatus') }));
+  // The list must be no older than the events: a one-time alarm with a `fired`
+  // event and no listed ring would be cancelled while it sounds.
   const events = await call('readEvents');
   const scheduledAlarms = await call('listScheduledAlarms');
   if (getState().status.isNativeClearPending) {
@@ -109,32 +157,9 @@ const reconcile = async context => {
   }
   applySchedulerState(context, events, scheduledAlarms);
   dispatch(statusChanged({ hasSynced: true }));
-
-  const state = getState();
-  const snapshot = selectSnapshot(state);
-  const { cancellations, requests } = diffSchedule(
-    state.alarms,
-    snapshot,
-    scheduledAlarms,
-  );
-  const stoppedRings = state.ringEvents.filter(
-    ring => ring.state === 'stopped',
-  );
-  // An event stays in the log until its effect is in storage and the snapshot.
-  const canAcknowledge = events.length > 0 && !state.status.hasStorageError;
-  await call('writeSnapshot', snapshot);
-  return runCalls([
-    ...stoppedRings.map(ring => () => call('stopAlarm', ring.alarmId)),
-    ...cancellations.map(systemAlarmId => () => call('cancel', systemAlarmId)),
-    ...(permission === 'granted' ? requests : []).map(
-      request => () => scheduleAlarm(context, request),
-    ),
-    ...(canAcknowledge
-      ? [() => call('acknowledgeEvents', state.appliedEventIds)]
-      : []),
-    async () =>
-      dispatch(statusChanged({ ringWarnings: await call('getRingWarnings') })),
-  ]);
+  const isSuccessful = await updateScheduler(context, scheduledAlarms);
+  dispatch(statusChanged({ ringWarnings: await call('getRingWarnings') }));
+  return isSuccessful;
 };
 
 const runSync = async context => {

@@ -1,4 +1,5 @@
 import { ALARM_EVENT_TYPES } from '../constants/scheduler';
+import { OVERDUE_LIMIT_MS } from '../constants/time';
 import { resolveLocalTime } from '../domain/localTime';
 import { readTime } from './readTime';
 import { statusChanged } from './slices/status';
@@ -9,6 +10,14 @@ const MIDNIGHT = { hour: 0, minute: 0 };
 // Lets the scheduler's own event arrive first.
 const RING_SYNC_DELAY_MS = 1000;
 
+// A late ring may bring no event, so the list is polled until it starts.
+const OVERDUE_POLL_MS = 5000;
+
+const getRingSyncAt = (ringAt, now) =>
+  ringAt + RING_SYNC_DELAY_MS > now
+    ? ringAt + RING_SYNC_DELAY_MS
+    : now + OVERDUE_POLL_MS;
+
 /** The next midnight, ring or end of a snooze, whichever is first. */
 const getNextSyncAt = ({ alarms, ringEvents, status }, { now, timeZone }) =>
   Math.min(
@@ -17,8 +26,9 @@ const getNextSyncAt = ({ alarms, ringEvents, status }, { now, timeZone }) =>
       ...alarms.map(alarm => alarm.nextFireAt),
       ...ringEvents.map(ring => ring.snoozeUntil),
     ]
-      .map(isoInstant => Date.parse(isoInstant) + RING_SYNC_DELAY_MS)
-      .filter(syncAt => syncAt > now),
+      .map(isoInstant => Date.parse(isoInstant))
+      .filter(ringAt => now - ringAt < OVERDUE_LIMIT_MS)
+      .map(ringAt => getRingSyncAt(ringAt, now)),
   );
 
 /**

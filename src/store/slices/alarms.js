@@ -4,8 +4,8 @@ import { addCollectionCases } from '../sharedActions';
 import { categoryDeleted } from './categories';
 import { soundDeleted } from './sounds';
 
-/** `systemAlarmId` is null when the scheduler refused `fireAt`. */
-export const scheduleSettled = createAction('sync/scheduleSettled');
+/** `{ [alarmId]: { fireAt, systemAlarmId } }`; the id is null after a refusal. */
+export const schedulesSettled = createAction('sync/schedulesSettled');
 
 const findAlarm = (alarms, id) => alarms.find(alarm => alarm.id === id);
 
@@ -48,11 +48,13 @@ const alarmsSlice = createSlice({
   },
   extraReducers: builder =>
     addCollectionCases(builder, 'alarms')
-      .addCase(scheduleSettled, (alarms, { payload }) => {
-        const alarm = findAlarm(alarms, payload.alarmId);
-        // The alarm may have been edited or deleted during a slow call.
-        if (Date.parse(alarm?.nextFireAt) === payload.fireAt) {
-          alarm.systemAlarmId = payload.systemAlarmId;
+      .addCase(schedulesSettled, (alarms, { payload: resultsByAlarmId }) => {
+        for (const alarm of alarms) {
+          const result = resultsByAlarmId[alarm.id];
+          // The alarm may have been edited during a slow call.
+          if (result?.fireAt === Date.parse(alarm.nextFireAt)) {
+            alarm.systemAlarmId = result.systemAlarmId;
+          }
         }
       })
       .addCase(categoryDeleted, (alarms, { payload: categoryId }) => {

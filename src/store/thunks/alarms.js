@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { DEFAULT_SOUND_ID } from '../../constants/sounds';
 import {
   createAlarm,
   editAlarm,
@@ -7,17 +8,30 @@ import {
   updateAlarm,
 } from '../../domain/alarm';
 import { readTime } from '../readTime';
-import { selectAlarm, selectIsAlarmLimitReached } from '../selectors';
+import {
+  selectAlarm,
+  selectCategory,
+  selectIsAlarmLimitReached,
+  selectSound,
+} from '../selectors';
 import { alarmsSaved } from '../slices/alarms';
 import { ringStopped } from '../slices/ringEvents';
+
+/** The editor's sound or category can be deleted while the editor is open. */
+const replaceDeletedReferences = (state, fields) => ({
+  ...fields,
+  categoryId: selectCategory(state, fields.categoryId)?.id ?? null,
+  soundId: selectSound(state, fields.soundId)?.id ?? DEFAULT_SOUND_ID,
+});
 
 /**
  * Updates the alarm `alarmId`, or creates it if it is new. Returns the
  * saved alarm, or `null` at the alarm limit.
  */
 export const saveAlarm =
-  (alarmId, fields) =>
+  (alarmId, editedFields) =>
   (dispatch, getState, { clock }) => {
+    const fields = replaceDeletedReferences(getState(), editedFields);
     const alarm = selectAlarm(getState(), alarmId);
     if (!alarm && selectIsAlarmLimitReached(getState())) {
       return null;
