@@ -2,11 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import SkyFill from '../../components/SkyFill';
 import { selectAlarm, selectSoundingRings } from '../../store/selectors';
-import { stopRing } from '../../store/thunks/rings';
 import PulsingSun from './components/PulsingSun';
 import RingButtons from './components/RingButtons';
 import RingDetails from './components/RingDetails';
@@ -16,7 +15,6 @@ const MIN_BOTTOM_MARGIN = 16;
 /** The oldest ring. Any others follow in turn, each stopped on its own. */
 const Ringing = () => {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const [ring, ...otherRings] = useSelector(selectSoundingRings);
   const alarm = useSelector(state => selectAlarm(state, ring?.alarmId));
@@ -26,13 +24,9 @@ const Ringing = () => {
   if (!alarm) {
     return null;
   }
-  const stop = () => dispatch(stopRing(alarm.id));
+
   return (
-    <View
-      className="absolute inset-0 bg-on-sky-inverse"
-      onMagicTap={stop}
-      testID="ringing-screen"
-    >
+    <View className="absolute inset-0 bg-on-sky-inverse">
       <StatusBar barStyle="light-content" />
       <SkyFill hour={alarm.hour} shape="screen" />
       <View
@@ -59,7 +53,7 @@ const Ringing = () => {
             {t('ringing.more', { count: otherRings.length })}
           </AppText>
         )}
-        <RingButtons key={alarm.id} alarm={alarm} onStop={stop} />
+        <RingButtons key={alarm.id} alarm={alarm} />
       </View>
     </View>
   );

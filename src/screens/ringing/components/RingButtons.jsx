@@ -6,10 +6,10 @@ import AppText from '../../../components/AppText';
 import PressableScale from '../../../components/PressableScale';
 import { useToast } from '../../../context/ToastContext';
 import { useAccessibilityFocus } from '../../../hooks/useAccessibilityFocus';
-import { snoozeRing } from '../../../store/thunks/rings';
+import { snoozeRing, stopRing } from '../../../store/thunks/rings';
 
 /** Stop comes first in focus order, and last on screen, under the thumb. */
-const RingButtons = ({ alarm, onStop }) => {
+const RingButtons = ({ alarm }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -29,9 +29,10 @@ const RingButtons = ({ alarm, onStop }) => {
     <View className="flex-col-reverse gap-3.5">
       <PressableScale
         ref={stopRef}
+        aria-label={t('ringing.stop')}
         pressedScale={0.97}
         className="min-h-20 items-center justify-center rounded-full bg-on-sky"
-        onPress={onStop}
+        onPress={() => dispatch(stopRing(alarm.id))}
       >
         <AppText size="heading" weight="semibold" tone="on-sky-inverse">
           {t('ringing.stop')}
