@@ -15,9 +15,7 @@ const CONTENT_TYPES = {
 
 const addPreviewRoutes = middleware => (request, response, next) => {
   const [, assetPath, extension] = ASSET_URL_PATTERN.exec(request.url) ?? [];
-  if (request.url === '/') {
-    response.writeHead(302, { Location: '/dev/index.html' }).end();
-  } else if (request.url === '/tailwind.css') {
+  if (request.url === '/tailwind.css') {
     response.setHeader('Content-Type', 'text/css');
     response.end(execSync('npx tailwindcss -i global.css', { stdio: 'pipe' }));
   } else if (extension in CONTENT_TYPES) {

@@ -61,7 +61,7 @@ export const runAccessibilityAction = (element, actionName) =>
 
 /** The list row of the alarm whose label is `label`. */
 export const getRow = label =>
-  screen.getByRole('button', { name: new RegExp(`^${label}, \\d`) });
+  screen.getByRole('button', { name: new RegExp(`^\\d[^,]*, ${label},`) });
 
 export const openAlarm = label =>
   runAndSettle(() => {
@@ -74,3 +74,10 @@ export const setTime = async text => {
   await typeText('Time', text);
   await press('Done');
 };
+
+/** The labels of the list's rows, from the top. */
+export const listRowLabels = () =>
+  screen
+    .queryAllByRole('button')
+    .filter(element => element.props.accessibilityActions)
+    .map(element => element.props.accessibilityLabel.split(', ')[1]);

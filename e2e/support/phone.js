@@ -59,6 +59,10 @@ export const openApp = async (
   await page.getByRole('button', { name: 'New alarm' }).waitFor();
 };
 
+/** The list row of the alarm whose label is `label`. */
+export const getRow = (page, label) =>
+  page.getByRole('button', { name: new RegExp(`^\\d[^,]*, ${label},`) });
+
 export const jumpToNextRing = page =>
   page.evaluate(() => globalThis.preview.jumpToNextRing());
 

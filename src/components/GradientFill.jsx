@@ -10,7 +10,7 @@ import Svg, {
 } from 'react-native-svg';
 
 /**
- * Fills its parent from top to bottom with `stops`, each `[offset, color]`,
+ * Fills its parent from top to bottom with `stops`, each `[offset, color, opacity]`,
  * leaning right by `slant`. Each of `glows` is `{ color, opacity, cx, cy, rx, ry }`
  * in percent of the parent.
  */
@@ -32,8 +32,13 @@ const GradientFill = ({ stops, slant = 0, glows = [] }) => {
             x2={0.5 + slant}
             y2={1}
           >
-            {stops.map(([offset, color]) => (
-              <Stop key={offset} offset={offset} stopColor={color} />
+            {stops.map(([offset, color, opacity = 1]) => (
+              <Stop
+                key={offset}
+                offset={offset}
+                stopColor={color}
+                stopOpacity={opacity}
+              />
             ))}
           </LinearGradient>
           {glows.map(({ color, opacity }, index) => (

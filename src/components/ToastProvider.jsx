@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 
 const Toast = ({ message, isError, action, onHide }) => (
   <View
-    role="alert"
+    testID="toast"
     className="min-h-12 flex-row items-center gap-2.5 rounded-card bg-toast px-4"
     style={[SHADOWS.floating, !action && styles.passive]}
   >

@@ -1,5 +1,5 @@
 const TIME_PATTERN =
-  /^(\d{1,2}?)(?:\s*[:.,h ]?\s*(\d{2}))?\s*(?:([ap])\.?\s*m?\.?)?$/;
+  /^(\d{1,2}?)\s*[:.,h]?\s*(\d{2})?\s*(?:([ap])\.?\s*m?\.?)?$/;
 
 /**
  * Reads a typed time such as "7", "730", "07:30", "19.30" or "7:30 pm".
@@ -15,7 +15,9 @@ export const parseTime = (text, defaultPeriod) => {
   const minute = Number(match[2] ?? 0);
   const typedPeriod = match[3] && `${match[3]}m`;
   const is12Hour = hour >= 1 && hour <= 12;
-  if (hour > 23 || minute > 59 || (typedPeriod && !is12Hour)) {
+  const isContradiction =
+    !is12Hour && typedPeriod === (hour === 0 ? 'pm' : 'am');
+  if (hour > 23 || minute > 59 || isContradiction) {
     return null;
   }
   const period = is12Hour && (typedPeriod ?? defaultPeriod);

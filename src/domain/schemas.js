@@ -18,11 +18,14 @@ import { ALL_WEEKDAYS } from '../constants/time';
 import { isIsoDate } from './calendar';
 import { MONTH_WEEK_NUMBERS } from './repeatRule';
 
+// `nullable` lets an emptied field fail with `message` instead of yup's own.
 const createIntegerSchema = (min, max, message) =>
-  mixed().test({
-    message,
-    test: value => Number.isInteger(value) && value >= min && value <= max,
-  });
+  mixed()
+    .nullable()
+    .test({
+      message,
+      test: value => Number.isInteger(value) && value >= min && value <= max,
+    });
 
 const createEnumSchema = values => mixed().required().oneOf(values);
 

@@ -3,8 +3,8 @@ import { useDispatch, useStore } from 'react-redux';
 import { MAX_ALARM_COUNT } from '../constants/limits';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
-import { formatAlarmName } from '../localization/formatAlarm';
-import { formatCountdown } from '../localization/formatTime';
+import { formatLabel } from '../localization/formatAlarm';
+import { formatCountdown, formatTime } from '../localization/formatTime';
 import { alarmDeleted } from '../store/slices/alarms';
 import { ensurePermission } from '../store/thunks/permission';
 import { useConfirm } from './useConfirm';
@@ -40,10 +40,10 @@ export const useAlarmFeedback = () => {
 
   /** Resolves with whether the user confirmed. */
   const deleteAfterConfirmation = async alarm => {
-    const name = formatAlarmName(alarm, store.getState().status.is24HourClock);
+    const time = formatTime(alarm, store.getState().status.is24HourClock);
     const isConfirmed = await confirm({
       title: t('actions.deleteTitle'),
-      message: t('actions.deleteMessage', { name }),
+      message: t('actions.deleteMessage', { label: formatLabel(alarm), time }),
       confirmLabel: t('common.delete'),
     });
     if (isConfirmed) {

@@ -5,6 +5,7 @@ import {
   alarmSchema,
   categorySchema,
   eventIdSchema,
+  isValid,
   missedRingSchema,
   ringEventSchema,
   settingsSchema,
@@ -38,13 +39,12 @@ const parseStoredData = rawValue => {
 /** One invalid record of a list costs only that record. */
 const parseCollection = (rawValue, { schema, defaultValue }) => {
   const data = parseStoredData(rawValue);
-  const isValid = record => schema.isValidSync(record, { strict: true });
   const isList = Array.isArray(defaultValue);
   if (isList && Array.isArray(data)) {
-    const records = data.filter(isValid);
+    const records = data.filter(record => isValid(schema, record));
     return { value: records, isDamaged: records.length < data.length };
   }
-  return !isList && isValid(data)
+  return !isList && isValid(schema, data)
     ? { value: data, isDamaged: false }
     : { value: defaultValue, isDamaged: true };
 };

@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard, Modal, View } from 'react-native';
+import { displayName } from '../../../app.json';
 import { FADE_MS } from '../../constants/theme';
 import { OverlayContext } from '../../context/OverlayContext';
 import OverlayLayer from './OverlayLayer';
@@ -44,11 +45,17 @@ const OverlayProvider = ({ topLayer, children }) => {
     : overlays.findLast(item => item.isOpen);
   return (
     <OverlayContext value={openOverlay}>
-      <View className="flex-1" aria-hidden={Boolean(topLayer || activeOverlay)}>
+      {/* Not collapsable, or hiding it would move the native stack to a new parent. */}
+      <View
+        collapsable={false}
+        className="flex-1"
+        aria-hidden={Boolean(topLayer || activeOverlay)}
+      >
         {children}
       </View>
       {(topLayer || overlays.length > 0) && (
         <Modal
+          aria-label={activeOverlay?.props?.title ?? displayName}
           transparent
           statusBarTranslucent
           navigationBarTranslucent

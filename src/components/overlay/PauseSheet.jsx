@@ -78,7 +78,7 @@ const PauseSheet = ({ title, alarms, onClose }) => {
               key={alarm.id}
               icon={faBell}
               tone="warning"
-              text={`${formatAlarmName(alarm, is24HourClock)} · ${formatDate(toEpochDay(alarm.rule.date), today)}`}
+              text={`${formatDate(toEpochDay(alarm.rule.date), today)}, ${formatAlarmName(alarm, is24HourClock)}`}
             />
           ))}
         </View>

@@ -32,7 +32,7 @@ const ExclusionOptions = ({ alarm, canSkip }) => {
         {ranges.map(range => (
           <ListRow
             key={`${range.kind} ${range.startDate}`}
-            aria-label={`${getRemoveLabel(range)}, ${formatRange(range, today)}`}
+            aria-label={`${formatRange(range, today)}, ${getRemoveLabel(range)}`}
             icon={RANGE_ICONS[range.kind]}
             tone="warning"
             title={formatRange(range, today)}

@@ -45,7 +45,8 @@ const Wheel = ({ label, items, value, width, onChange }) => {
   return (
     <View
       accessible
-      role="slider"
+      // On iOS `role="slider"` does not make a view adjustable.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={items.length - 1}

@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import { createAlarm } from '../createAlarm';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { advanceTimeTo, getRow, launchApp, press } from '../renderApp';
+
+const FailingWheel = () => {
+  throw new Error('WheelPicker failed to render');
+};
+
+const renderAfterError = async () => {
+  // React logs every error that a boundary catches.
+  const consoleError = jest
+    .spyOn(console, 'error')
+    .mockImplementation(() => {});
+  const services = await launchApp({
+    ...createFakeServices({ alarms: [createAlarm({ label: 'Tea' })] }),
+    WheelPicker: FailingWheel,
+  });
+  await press('New alarm');
+  consoleError.mockRestore();
+  return services;
+};
+
+test('a render error shows a recovery screen that reopens the list', async () => {
+  await renderAfterError();
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  await press('Reopen Larkbell');
+
+  expect(getRow('Tea')).toBeOnTheScreen();
+});
+
+test('after a render error an alarm still rings and can be stopped', async () => {
+  const services = await renderAfterError();
+  await advanceTimeTo(services, '2024-05-14T07:00:00+02:00');
+  expect(services.alarmScheduler.listAlarmIds('ringing')).toHaveLength(1);
+
+  await press('Stop');
+
+  expect(services.alarmScheduler.listAlarmIds('ringing')).toEqual([]);
+});
