@@ -70,7 +70,9 @@ export class AlarmScheduler {
     return this.runCall('listScheduledAlarms', [], state => {
       this.system.reconcile();
       return cloneJson(
-        Object.values(state.entries).map(({ alarm, ...entry }) => entry),
+        Object.values(state.entries).map(
+          ({ alarm, ringRevision, ...entry }) => entry,
+        ),
       );
     });
   }

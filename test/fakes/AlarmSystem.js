@@ -46,6 +46,11 @@ export class AlarmSystem {
     this.logEvent(type, { alarmId, scheduleRevision, ...fields });
   }
 
+  /** A ring can outlive its revision, and its events carry the one that fired. */
+  logRingEvent(type, { alarmId, ringRevision }, fields) {
+    this.logEvent(type, { alarmId, scheduleRevision: ringRevision, ...fields });
+  }
+
   getEntry(alarm) {
     const { entries } = this.state;
     if (entries[alarm.id]?.scheduleRevision !== alarm.scheduleRevision) {
@@ -55,6 +60,7 @@ export class AlarmSystem {
         scheduleRevision: alarm.scheduleRevision,
         lastFiredKey: null,
         ring: entries[alarm.id]?.ring ?? null,
+        ringRevision: entries[alarm.id]?.ringRevision,
         ...NO_OCCURRENCE,
       };
     }
@@ -159,6 +165,7 @@ export class AlarmSystem {
     const { occurrenceKey } = entry;
     const firedAt = this.clock.getNow();
     entry.lastFiredKey = occurrenceKey;
+    entry.ringRevision = entry.scheduleRevision;
     entry.ring = {
       state: 'ringing',
       occurrenceKey,
@@ -188,7 +195,7 @@ export class AlarmSystem {
     if (entry?.ring) {
       const { occurrenceKey } = entry.ring;
       entry.ring = null;
-      this.logEntryEvent(type, entry, { occurrenceKey, ...fields });
+      this.logRingEvent(type, entry, { occurrenceKey, ...fields });
       this.reconcile();
     }
   }
@@ -200,7 +207,7 @@ export class AlarmSystem {
       ring.state = 'snoozed';
       ring.snoozeCount += 1;
       ring.snoozeUntil = this.clock.getNow() + alarm.snoozeMinutes * MINUTE_MS;
-      this.logEntryEvent('snoozed', entry, {
+      this.logRingEvent('snoozed', entry, {
         occurrenceKey: ring.occurrenceKey,
       });
       this.reconcile();

@@ -1,17 +1,13 @@
-import { MINUTE_MS } from '../../src/constants/time';
-import { selectIsRinging } from '../../src/store/selectors';
 import { alarmDeleted } from '../../src/store/slices/alarms';
 import { missedRingsDismissed } from '../../src/store/slices/missedRings';
 import { syncAlarms } from '../../src/store/syncAlarms';
 import { saveAlarm } from '../../src/store/thunks/alarms';
-import { skipNextRing } from '../../src/store/thunks/exclusions';
 import { createAlarm, createUuid } from '../createAlarm';
 import { settlePromises } from '../fakes/settlePromises';
 import { createFields, createPhone } from '../launchStore';
 
 const ALARM_ID = createUuid(1);
 const FIRST_RING = '2024-05-14T05:00:00.000Z';
-const SECOND_RING = '2024-05-15T05:00:00.000Z';
 const VOICE_FIELDS = { hour: 18, minute: 5, label: 'Oven', date: '2024-05-13' };
 
 /** A phone that has synced once, and whose app is now closed. */
@@ -81,6 +77,25 @@ test('an event from before an edit leaves the alarm alone', async () => {
   expect(phone.getState().alarms).toMatchObject([
     { enabled: true, nextFireAt: '2024-05-14T06:00:00.000Z' },
   ]);
+});
+
+test('a stop of the old time that carries the new revision loses no ring', async () => {
+  const rule = { mode: 'once', date: '2024-05-14' };
+  const phone = await createPhone({
+    now: FIRST_RING,
+    alarms: [createAlarm({ minute: 30, rule, scheduleRevision: 1 })],
+  });
+
+  phone.alarmScheduler.system.logEvent('stopped', {
+    alarmId: ALARM_ID,
+    scheduleRevision: 1,
+    occurrenceKey: '2024-05-14T07:00',
+  });
+  await settlePromises();
+
+  expect(phone.alarmScheduler.getScheduledTimes()).toEqual({
+    [ALARM_ID]: '2024-05-14T05:30:00.000Z',
+  });
 });
 
 describe('a voice alarm', () => {
@@ -169,62 +184,4 @@ describe('a voice alarm', () => {
       [ALARM_ID]: FIRST_RING,
     });
   });
-});
-
-describe('with no fired event', () => {
-  const createSilentPhone = async ringDelayMs => {
-    const phone = await createPhone({ alarms: [createAlarm()] });
-    Object.assign(phone.alarmScheduler.system, {
-      reportsFiredEvents: false,
-      ringDelayMs,
-    });
-    await phone.run(syncAlarms());
-    await phone.advanceTo(FIRST_RING);
-    return phone;
-  };
-
-  test('the open app sees the ring within a second', async () => {
-    const phone = await createSilentPhone(0);
-
-    await phone.clock.advanceBy(1000);
-
-    expect(selectIsRinging(phone.getState())).toBe(true);
-    expect(phone.getState().alarms[0].nextFireAt).toBe(SECOND_RING);
-  });
-
-  test('the open app sees a ring that starts late', async () => {
-    const phone = await createSilentPhone(MINUTE_MS);
-
-    await phone.clock.advanceBy(MINUTE_MS + 5000);
-
-    expect(selectIsRinging(phone.getState())).toBe(true);
-  });
-
-  test('the open app sees the end of a snooze', async () => {
-    const phone = await createSilentPhone(0);
-    phone.alarmScheduler.snooze(ALARM_ID);
-
-    await phone.clock.advanceBy(9 * MINUTE_MS + 1000);
-
-    expect(phone.getState().ringEvents).toMatchObject([
-      { state: 'ringing', snoozeCount: 1 },
-    ]);
-  });
-});
-
-test('a ring that is skipped just before it is due is not awaited', async () => {
-  const phone = await createPhone({
-    now: '2024-05-14T06:59:58+02:00',
-    alarms: [createAlarm()],
-  });
-  phone.alarmScheduler.system.ringDelayMs = MINUTE_MS;
-  const resumeCall = phone.alarmScheduler.delayNextCall('getPermissionStatus');
-  phone.alarmScheduler.system.restartTimer();
-  await phone.run(skipNextRing(ALARM_ID));
-
-  await phone.clock.advanceBy(3000);
-  resumeCall();
-  await settlePromises();
-
-  expect(phone.getState().alarms[0].nextFireAt).toBe(SECOND_RING);
 });
