@@ -7,7 +7,7 @@ export const ALARM_ID = createUuid(1);
 export const queryStopButton = () =>
   screen.queryByRole('button', { name: 'Stop' });
 
-export const getBanner = () => screen.getByHintText('Next ring');
+export const getBanner = () => screen.getByHintText(/^Opens the alarm due in/);
 
 const toSwitchName = label => new RegExp(`, ${label}$`);
 
