@@ -54,6 +54,25 @@ const changeClock = async (simulation, change) => {
   await advanceBy(simulation, 0);
 };
 
+const setClock = async (simulation, now) => {
+  // What a snooze does when the clock is set is each system's own choice.
+  for (const alarm of simulation.alarms.filter(
+    ({ ring }) => ring?.snoozeUntil,
+  )) {
+    await stopAlarm(simulation, alarm);
+  }
+  await changeClock(simulation, () => simulation.clock.setTime(now));
+};
+
+/** An instant up to a day after the next change of offset, if one is within a year. */
+const findNextTransition = clock => {
+  const { getUtcOffsetMinutes } = clock.getTimeZone();
+  const now = clock.getNow();
+  return Array.from({ length: 365 }, (_, index) => now + index * DAY_MS).find(
+    instant => getUtcOffsetMinutes(instant) !== getUtcOffsetMinutes(now),
+  );
+};
+
 /** These need a working scheduler. */
 export const TIME_COMMANDS = {
   waitForRing: simulation =>
@@ -62,26 +81,35 @@ export const TIME_COMMANDS = {
     advanceBy(simulation, simulation.random.pickInteger(0, 30 * HOUR_MS)),
   closeAppForWeeks: simulation => {
     simulation.closeApp();
-    return advanceBy(simulation, simulation.random.pickInteger(0, 90 * DAY_MS));
+    return advanceBy(simulation, simulation.random.pickInteger(0, 45 * DAY_MS));
   },
   changeTimeZone: simulation =>
     changeClock(simulation, () =>
       simulation.clock.setTimeZone(simulation.random.pickItem(TIME_ZONE_IDS)),
     ),
-  setClock: async simulation => {
-    const { alarms, clock, random } = simulation;
-    // What a snooze does when the clock is set is each system's own choice.
-    for (const alarm of alarms.filter(({ ring }) => ring?.snoozeUntil)) {
-      await stopAlarm(simulation, alarm);
-    }
+  setClock: simulation => {
+    const { clock, random } = simulation;
     const shiftMs = random.pickItem([
       getDelayToNextRing(simulation) + random.pickInteger(0, 20 * MINUTE_MS),
       random.pickInteger(-2 * HOUR_MS, 2 * HOUR_MS),
       random.pickInteger(-60 * DAY_MS, 60 * DAY_MS),
     ]);
-    await changeClock(simulation, () =>
-      clock.setTime(clock.getNow() + shiftMs),
-    );
+    return setClock(simulation, clock.getNow() + shiftMs);
+  },
+  correctClockWithAppClosed: async simulation => {
+    const now = simulation.clock.getNow();
+    await setClock(simulation, now + 100 * DAY_MS);
+    await simulation.openApp();
+    simulation.closeApp();
+    await setClock(simulation, now);
+  },
+  crossDstTransition: async simulation => {
+    const transitionAt = findNextTransition(simulation.clock);
+    if (transitionAt) {
+      await setClock(simulation, transitionAt - 2 * DAY_MS);
+      simulation.closeApp();
+      await advanceBy(simulation, 3 * DAY_MS);
+    }
   },
   changePermission: async simulation => {
     simulation.hasPermission = simulation.random.pickBoolean(0.8);
