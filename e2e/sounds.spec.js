@@ -29,7 +29,7 @@ test('an AIFF file is imported, chosen for an alarm, renamed and deleted', async
   await expect(page.getByText('AIFF · 0:05')).toBeVisible();
   await tapButton(page, 'Back');
 
-  await tapButton(page, /^Ferry, \d/);
+  await tapButton(page, /Ferry, Every day/);
   await tapButton(page, 'Sound, First Light');
   await page.getByRole('radio', { name: /^Harbour bells/ }).click();
   await tapButton(page, 'Back');
@@ -53,7 +53,7 @@ test('an AIFF file is imported, chosen for an alarm, renamed and deleted', async
   await tapButton(page, 'Delete');
   await expect.poll(() => listSoundFiles(page)).toEqual([]);
   await tapButton(page, 'Back');
-  await tapButton(page, /^Ferry, \d/);
+  await tapButton(page, /Ferry, Every day/);
   await expect(getButton(page, 'Sound, First Light')).toBeVisible();
 });
 

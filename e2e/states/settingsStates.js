@@ -90,7 +90,7 @@ const createDeletionState = controlName =>
       }, controlName),
     'Delete all data',
     typeText('DELETE'),
-    'Delete everything',
+    'Delete all',
     scrollToText(/uploads nothing/),
   );
 
@@ -238,7 +238,7 @@ export const SETTINGS_STATES = {
     'Settings',
     'Delete all data',
     typeText('yes'),
-    'Delete everything',
+    'Delete all',
   ),
   'settings-delete-busy': createDeletionState('delayNextCall'),
   'settings-delete-failed': createDeletionState('failNextCall'),
@@ -266,7 +266,7 @@ export const SETTINGS_STATES = {
     {},
     'Settings',
     'Widgets and voice',
-    scrollToText(/^Your next alarm as a line/),
+    scrollToText(/^Your next alarm, in three styles/),
   ),
   'widgets-voice': createState(
     {},

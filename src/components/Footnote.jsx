@@ -1,8 +1,8 @@
 import AppText from './AppText';
 
-/** An explanation beside a card. */
-const Footnote = ({ className = '', children }) => (
-  <AppText size="secondary" tone="muted" className={`px-1 py-2 ${className}`}>
+/** An explanation beneath a card. */
+const Footnote = ({ children }) => (
+  <AppText size="secondary" tone="muted" className="px-1 py-2">
     {children}
   </AppText>
 );

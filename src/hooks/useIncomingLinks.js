@@ -20,7 +20,8 @@ const openLink = async (url, navigation, store) => {
       { merge: true },
     );
   } else if (type === 'newAlarm' || isAlarmKnown()) {
-    navigation.navigate('AlarmEditor', { alarmId });
+    // If that editor is open already, close the screens above it.
+    navigation.navigate('AlarmEditor', { alarmId }, { pop: true });
   } else {
     navigation.dispatch(StackActions.popTo('AlarmList'));
   }

@@ -1,6 +1,8 @@
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Button from '../Button';
+import FieldError from '../FieldError';
 import TextField from '../TextField';
 import Dialog from './Dialog';
 
@@ -22,17 +24,24 @@ const TextInputDialog = ({
   const form = useFormik({
     initialValues: { text: initialText },
     validate: ({ text }) => {
-      const error = getError(text);
-      return error ? { text: error } : {};
+      const errorMessage = getError(text);
+      return errorMessage ? { text: errorMessage } : {};
     },
     onSubmit: ({ text }) => onClose(text),
   });
+  const error = form.submitCount > 0 && form.errors.text;
   return (
     <Dialog
       title={title}
       message={message}
       buttons={
         <>
+          {/* Outside the scrolling part, so that large text cannot hide it. */}
+          {error && (
+            <View className="-mt-3 pb-2">
+              <FieldError message={error} />
+            </View>
+          )}
           <Button
             variant={submitVariant}
             label={submitLabel}
@@ -48,8 +57,8 @@ const TextInputDialog = ({
     >
       <TextField
         autoFocus
+        aria-invalid={Boolean(error)}
         value={form.values.text}
-        error={form.submitCount > 0 && form.errors.text}
         onChangeText={text => form.setFieldValue('text', text)}
         onSubmitEditing={form.submitForm}
         {...inputProps}

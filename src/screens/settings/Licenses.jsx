@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import Footnote from '../../components/Footnote';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import ScrollScreen from '../../components/ScrollScreen';
@@ -24,7 +23,6 @@ const Licenses = () => {
 
   return (
     <ScrollScreen title={t('licenses.title')}>
-      <Footnote className="pb-0">{t('licenses.introduction')}</Footnote>
       <SectionTitle>{t('licenses.assets')}</SectionTitle>
       <RowGroup>{licenses.assets.map(renderNotice)}</RowGroup>
       <SectionTitle>{t('licenses.libraries')}</SectionTitle>

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AddRow from '../../components/AddRow';
-import Footnote from '../../components/Footnote';
 import Notice from '../../components/Notice';
 import RowGroup from '../../components/RowGroup';
 import ScrollScreen from '../../components/ScrollScreen';
 import SectionTitle from '../../components/SectionTitle';
 import { BUILT_IN_SOUNDS } from '../../constants/sounds';
+import DefaultSoundCard from './components/DefaultSoundCard';
 import ImportProgressRow from './components/ImportProgressRow';
 import { PREVIEW_BUTTON_SIZE } from './components/PreviewButton';
 import SoundRow from './components/SoundRow';
@@ -73,9 +73,7 @@ const SoundPicker = () => {
           />
         </View>
       )}
-      {!isForAlarm && (
-        <Footnote className="pb-0">{t('sounds.defaultHint')}</Footnote>
-      )}
+      {!isForAlarm && <DefaultSoundCard soundId={selectedSoundId} />}
       <View
         role="radiogroup"
         aria-label={t(

@@ -29,7 +29,7 @@ const openCategories = async options => {
 };
 
 const saveName = async name => {
-  await typeText('Category name', name);
+  await typeText('Name', name);
   await press('Save');
 };
 
@@ -71,13 +71,13 @@ test.each([
   await saveName(name);
 
   expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Category name').props.value).toBe(name);
+  expect(screen.getByLabelText('Name').props.value).toBe(name);
 });
 
 test('a double tap on Save makes one category', async () => {
   await openCategories();
   await press(/^New category/);
-  await typeText('Category name', 'Garden');
+  await typeText('Name', 'Garden');
   const saveButton = getButton('Save');
 
   await runAndSettle(() => {
@@ -102,7 +102,7 @@ test('a preset can be renamed, and still cannot be deleted', async () => {
 test('Cancel asks before it discards a typed name', async () => {
   await openCategories();
   await press(/^New category/);
-  await typeText('Category name', 'Garden');
+  await typeText('Name', 'Garden');
 
   await press('Cancel');
   await press('Keep editing');

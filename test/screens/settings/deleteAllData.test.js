@@ -17,7 +17,7 @@ let services;
 const confirmDeletion = async (text = 'DELETE') => {
   await press('Delete all data');
   await typeText('Type DELETE', text);
-  await press('Delete everything');
+  await press('Delete all');
 };
 
 const countScheduledAlarms = () =>

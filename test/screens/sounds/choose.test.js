@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { createAlarm } from '../../createAlarm';
-import { openAlarm, press, renderApp, typeText } from '../../renderApp';
+import { createAlarm, createUuid } from '../../createAlarm';
+import {
+  openAlarm,
+  press,
+  renderApp,
+  runAndSettle,
+  typeText,
+} from '../../renderApp';
 import { createSound } from './createSound';
 import {
   deleteSound,
@@ -64,6 +70,15 @@ describe('from the editor', () => {
     expect(
       screen.getByRole('button', { name: 'Sound, Gong' }),
     ).toBeOnTheScreen();
+  });
+
+  test('a widget tap on the same alarm closes the picker', async () => {
+    const { links } = await openPickerFromEditor();
+
+    await runAndSettle(() => links.open(`larkbell://alarm/${createUuid(1)}`));
+    await press('Save');
+
+    expect(screen.getByRole('heading', { name: 'Alarms' })).toBeOnTheScreen();
   });
 
   test('a chosen sound that is then deleted falls back', async () => {

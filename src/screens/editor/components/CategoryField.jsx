@@ -10,12 +10,14 @@ import Sheet from '../../../components/overlay/Sheet';
 import RowGroup from '../../../components/RowGroup';
 import { useOverlay } from '../../../context/OverlayContext';
 import { useRouteResult } from '../../../hooks/useRouteResult';
+import { useLargeText } from '../../../hooks/useStatus';
 import { selectCategories, selectCategory } from '../../../store/selectors';
 
 /** Closes with the chosen category's id, which is null for "Uncategorised". */
 const CategorySheet = ({ categoryId, onCreate, onClose }) => {
   const { t } = useTranslation();
   const categories = useSelector(selectCategories);
+  const isTextLarge = useLargeText();
   return (
     <Sheet title={t('editor.category')}>
       <RowGroup role="radiogroup" aria-label={t('editor.category')}>
@@ -24,7 +26,7 @@ const CategorySheet = ({ categoryId, onCreate, onClose }) => {
           return (
             <OptionRow
               key={String(id)}
-              leading={<CategoryTile category={category} />}
+              leading={!isTextLarge && <CategoryTile category={category} />}
               title={category?.name ?? t('common.uncategorised')}
               isSelected={id === categoryId}
               onPress={() => onClose(id)}

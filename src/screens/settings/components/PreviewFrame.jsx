@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
-import SkyFill from '../../../components/SkyFill';
+import ShiftedSkyFill from '../../../components/ShiftedSkyFill';
 
 export const NIGHT_HOUR = 0;
 
@@ -26,7 +26,7 @@ const PreviewFrame = ({ hour, className, children }) => {
       aria-label={t('widgets.example.label')}
       className={`overflow-hidden ${className}`}
     >
-      <SkyFill hour={hour} />
+      <ShiftedSkyFill hour={hour} />
       {children}
     </View>
   );

@@ -41,6 +41,8 @@ export const useDataDeletion = () => {
       inputProps: {
         label: t('inputLabel', { word }),
         placeholder: t('inputLabel', { word }),
+        // On a small phone the keyboard would hide the warning before it is read.
+        autoFocus: false,
         autoCapitalize: 'characters',
         autoCorrect: false,
       },

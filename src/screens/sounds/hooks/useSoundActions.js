@@ -57,11 +57,11 @@ export const useSoundActions = () => {
   const deleteAfterConfirmation = async (sound, alarmCount) => {
     const { name } = sounds.find(({ id }) => id === DEFAULT_SOUND_ID);
     const isConfirmed = await confirm({
-      title: t('sounds.deleteTitle', { name: sound.name }),
+      title: t('sounds.deleteTitle'),
       message: [
         alarmCount > 0 && t('sounds.deleteInUse', { count: alarmCount, name }),
         sound.id === defaultSoundId && t('sounds.deleteDefault', { name }),
-        t('sounds.deleteMessage'),
+        t('sounds.deleteMessage', { name: sound.name }),
       ]
         .filter(Boolean)
         .join(' '),
