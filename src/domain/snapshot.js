@@ -3,7 +3,12 @@
  * periods, so Swift and Kotlin need no repeat rule. See docs/native-interface.md.
  */
 import { CATEGORY_COLORS_BY_HEX } from '../constants/categories';
-import { getMonthIndex, toIsoDate } from './calendar';
+import {
+  getFirstDayOfMonth,
+  getMonthIndex,
+  padTwoDigits,
+  toIsoDate,
+} from './calendar';
 import { getMonthlyDay, getPeriodicPattern } from './repeatRule';
 
 const SNAPSHOT_VERSION = 1;
@@ -13,13 +18,22 @@ const NEXT_MONTH_COUNT = 120;
 // There are 66 monthly rules, so the cache grows by at most that in a month.
 const monthlyDatesCache = new Map();
 
+/** Avoids `toIsoDate`, whose `toISOString` is slow on Hermes for this many dates. */
+const getMonthlyDate = (rule, monthIndex) => {
+  const year = Math.floor(monthIndex / 12);
+  const month = padTwoDigits((monthIndex % 12) + 1);
+  const day =
+    getMonthlyDay(rule, monthIndex) - getFirstDayOfMonth(monthIndex) + 1;
+  return `${year}-${month}-${padTwoDigits(day)}`;
+};
+
 const listMonthlyDates = (rule, currentMonthIndex) => {
   const cacheKey = `${currentMonthIndex} ${rule.monthlyKind} ${rule.dayOfMonth} ${rule.nth} ${rule.weekday}`;
   if (!monthlyDatesCache.has(cacheKey)) {
     const firstMonthIndex = currentMonthIndex - PREVIOUS_MONTH_COUNT;
     const dates = Array.from(
       { length: PREVIOUS_MONTH_COUNT + NEXT_MONTH_COUNT },
-      (_, index) => toIsoDate(getMonthlyDay(rule, firstMonthIndex + index)),
+      (_, index) => getMonthlyDate(rule, firstMonthIndex + index),
     );
     monthlyDatesCache.set(cacheKey, dates);
   }
