@@ -2,7 +2,6 @@ import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../Button';
-import FieldError from '../FieldError';
 import TextField from '../TextField';
 import Dialog from './Dialog';
 
@@ -36,12 +35,18 @@ const TextInputDialog = ({
       message={message}
       buttons={
         <>
-          {/* Outside the scrolling part, so that large text cannot hide it. */}
-          {error && (
-            <View className="-mt-3 pb-2">
-              <FieldError message={error} />
-            </View>
-          )}
+          {/* Outside the scrolling part, so that a long message cannot hide it. */}
+          <View className="-mt-2 pb-3">
+            <TextField
+              autoFocus
+              aria-invalid={Boolean(error)}
+              value={form.values.text}
+              error={error}
+              onChangeText={text => form.setFieldValue('text', text)}
+              onSubmitEditing={form.submitForm}
+              {...inputProps}
+            />
+          </View>
           <Button
             variant={submitVariant}
             label={submitLabel}
@@ -54,16 +59,7 @@ const TextInputDialog = ({
           />
         </>
       }
-    >
-      <TextField
-        autoFocus
-        aria-invalid={Boolean(error)}
-        value={form.values.text}
-        onChangeText={text => form.setFieldValue('text', text)}
-        onSubmitEditing={form.submitForm}
-        {...inputProps}
-      />
-    </Dialog>
+    />
   );
 };
 
