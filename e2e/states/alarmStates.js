@@ -4,6 +4,7 @@ import { createAlarm, createUuid } from '../../test/createAlarm';
 import {
   SAMPLE_ALARMS,
   dragBy,
+  getRow,
   jumpToNextRing,
   tapButton,
 } from '../support/phone';
@@ -25,8 +26,6 @@ const LONGEST_ALARM = createAlarm({
 
 const tapRadio = (page, name) =>
   page.getByRole('radio', { name, exact: true }).click();
-const getRow = (page, label) =>
-  page.getByRole('button', { name: new RegExp(`^${label},`) });
 
 const createEditorState = (...radioNames) => ({
   open: async page => {

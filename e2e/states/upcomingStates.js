@@ -1,6 +1,6 @@
 import { PRESET_CATEGORIES } from '../../src/constants/categories';
 import { createAlarm, createUuid } from '../../test/createAlarm';
-import { SAMPLE_ALARMS, tapButton } from '../support/phone';
+import { SAMPLE_ALARMS, getRow, tapButton } from '../support/phone';
 
 const WORK = PRESET_CATEGORIES[1];
 const SKIP = { kind: 'skip', startDate: '2024-05-14', endDate: '2024-05-14' };
@@ -51,7 +51,7 @@ export const UPCOMING_STATES = {
   'editor-skipped-and-paused': {
     phone: { alarms: EXCLUDED_ALARMS },
     open: async page => {
-      await tapButton(page, /^Wake up,/);
+      await getRow(page, 'Wake up').click();
       await page
         .getByRole('button', { name: 'Delete alarm' })
         .scrollIntoViewIfNeeded();

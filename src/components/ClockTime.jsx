@@ -30,7 +30,7 @@ const ClockTime = ({ time, size, maxSize = size, tone }) => {
           size={Math.max(MIN_PERIOD_SIZE, fontSize * 0.38)}
           weight="medium"
           tone={tone}
-          className="pl-1"
+          style={{ paddingLeft: fontSize * 0.12 }}
         >
           {period}
         </AppText>

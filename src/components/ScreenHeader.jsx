@@ -3,6 +3,7 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useNarrowScreen } from '../hooks/useNarrowScreen';
 import { useLargeText } from '../hooks/useStatus';
 import AppText from './AppText';
 import Button from './Button';
@@ -13,8 +14,10 @@ import IconButton from './IconButton';
 const ScreenHeader = ({ title, onSave, action }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Equal sides centre the title; large text needs that width for itself.
-  const sideClass = useLargeText() ? 'min-w-11' : 'min-w-[84px]';
+  const isTextLarge = useLargeText();
+  const isNarrow = useNarrowScreen();
+  // Equal sides centre the title, where there is room for them.
+  const sideClass = isTextLarge || isNarrow ? 'min-w-11' : 'min-w-[84px]';
   return (
     <View className="flex-row items-center gap-2 px-4 pb-2 pt-1">
       <View className={`items-start ${sideClass}`}>

@@ -9,6 +9,7 @@ const TextField = ({ error, value, maxLength, ...props }) => (
     <View className="min-h-[54px] flex-row items-center gap-3 rounded-field bg-control px-4">
       <AppTextInput
         className="flex-1 font-medium"
+        aria-invalid={Boolean(error)}
         value={value}
         maxLength={maxLength}
         {...props}

@@ -36,7 +36,7 @@ export const formatDuration = (durationMs, style = 'short') => {
 };
 
 /** "Rings in 7 h 12 min" */
-export const formatCountdown = (durationMs, style) =>
+export const formatCountdown = durationMs =>
   durationMs > 0
-    ? i18n.t('list.ringsIn', { duration: formatDuration(durationMs, style) })
+    ? i18n.t('list.ringsIn', { duration: formatDuration(durationMs) })
     : i18n.t('list.ringsNow');

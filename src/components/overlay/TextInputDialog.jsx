@@ -1,7 +1,4 @@
 import { useFormik } from 'formik';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Button from '../Button';
 import TextField from '../TextField';
 import Dialog from './Dialog';
 
@@ -19,7 +16,6 @@ const TextInputDialog = ({
   getError,
   onClose,
 }) => {
-  const { t } = useTranslation();
   const form = useFormik({
     initialValues: { text: initialText },
     validate: ({ text }) => {
@@ -33,33 +29,19 @@ const TextInputDialog = ({
     <Dialog
       title={title}
       message={message}
-      buttons={
-        <>
-          {/* Outside the scrolling part, so that a long message cannot hide it. */}
-          <View className="-mt-2 pb-3">
-            <TextField
-              autoFocus
-              aria-invalid={Boolean(error)}
-              value={form.values.text}
-              error={error}
-              onChangeText={text => form.setFieldValue('text', text)}
-              onSubmitEditing={form.submitForm}
-              {...inputProps}
-            />
-          </View>
-          <Button
-            variant={submitVariant}
-            label={submitLabel}
-            onPress={form.submitForm}
-          />
-          <Button
-            variant="plain"
-            label={t('common.cancel')}
-            onPress={() => onClose()}
-          />
-        </>
-      }
-    />
+      confirmLabel={submitLabel}
+      confirmVariant={submitVariant}
+      onConfirm={form.submitForm}
+    >
+      <TextField
+        autoFocus
+        value={form.values.text}
+        error={error}
+        onChangeText={text => form.setFieldValue('text', text)}
+        onSubmitEditing={form.submitForm}
+        {...inputProps}
+      />
+    </Dialog>
   );
 };
 

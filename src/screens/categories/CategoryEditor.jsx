@@ -1,12 +1,10 @@
-import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { FormikProvider } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import CategoryTile from '../../components/CategoryTile';
 import Footnote from '../../components/Footnote';
-import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
+import DeleteRow from '../../components/DeleteRow';
 import ScrollScreen from '../../components/ScrollScreen';
 import ColorField from './components/ColorField';
 import IconField from './components/IconField';
@@ -43,15 +41,10 @@ const CategoryEditor = ({ route }) => {
         {category?.preset && <Footnote>{t('categories.presetHint')}</Footnote>}
         {category && !category.preset && (
           <View className="pt-4">
-            <RowGroup>
-              <ListRow
-                icon={faTrash}
-                tone="danger"
-                title={t('categories.delete')}
-                trailing={null}
-                onPress={deleteAfterConfirmation}
-              />
-            </RowGroup>
+            <DeleteRow
+              title={t('categories.delete')}
+              onPress={deleteAfterConfirmation}
+            />
           </View>
         )}
       </ScrollScreen>

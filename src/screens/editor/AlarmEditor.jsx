@@ -1,11 +1,9 @@
-import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { FormikProvider } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
+import DeleteRow from '../../components/DeleteRow';
 import ScrollScreen from '../../components/ScrollScreen';
 import { canExclude } from '../../domain/exclusions';
 import { useAlarmFeedback } from '../../hooks/useAlarmFeedback';
@@ -57,15 +55,7 @@ const AlarmEditor = ({ route }) => {
             <ExclusionOptions alarm={alarm} canSkip={!preview.isRescheduled} />
           )}
           {alarm && (
-            <RowGroup>
-              <ListRow
-                icon={faTrash}
-                tone="danger"
-                title={t('editor.delete')}
-                trailing={null}
-                onPress={handleDelete}
-              />
-            </RowGroup>
+            <DeleteRow title={t('editor.delete')} onPress={handleDelete} />
           )}
         </View>
       </ScrollScreen>

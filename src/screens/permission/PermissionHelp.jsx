@@ -40,13 +40,15 @@ const PermissionHelp = ({ navigation }) => {
 
   return (
     <ScrollScreen title={t('permission.title')}>
-      <EmptyState
-        isCompact={!isGranted}
-        icon={isGranted ? faBell : faBellSlash}
-        hour={isGranted ? undefined : NIGHT_HOUR}
-        title={t(`permission.${condition}.title`)}
-        message={t(`permission.${condition}.message`)}
-      />
+      <View>
+        <EmptyState
+          isCompact={!isGranted}
+          icon={isGranted ? faBell : faBellSlash}
+          hour={isGranted ? undefined : NIGHT_HOUR}
+          title={t(`permission.${condition}.title`)}
+          message={t(`permission.${condition}.message`)}
+        />
+      </View>
       <View className="grow gap-4">
         {condition === 'blocked' && <PermissionRequest />}
         {condition === 'weakened' && <RingWarnings warnings={ringWarnings} />}

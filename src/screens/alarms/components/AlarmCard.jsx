@@ -69,8 +69,8 @@ const AlarmCard = ({ alarm, actions, isSwiped, isDraggable }) => {
           aria-label={[
             name,
             ruleText,
-            category?.name ?? t('common.uncategorised'),
             ...statuses.map(status => status.text),
+            category?.name ?? t('common.uncategorised'),
           ].join(', ')}
           accessibilityActions={actions.map(action => ({
             name: action.name,

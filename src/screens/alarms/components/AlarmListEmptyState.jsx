@@ -2,6 +2,7 @@ import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faThumbtack } from '@fortawesome/free-solid-svg-icons/faThumbtack';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
@@ -12,6 +13,8 @@ import {
   selectCategory,
 } from '../../../store/selectors';
 
+const SHORT_SCREEN_HEIGHT = 700;
+
 const VARIANTS = {
   [ALL_FILTER]: { key: 'list.empty', icon: faBell },
   [PINNED_FILTER]: { key: 'list.emptyPinned', icon: faThumbtack },
@@ -19,6 +22,7 @@ const VARIANTS = {
 
 const AlarmListEmptyState = ({ filter, onCreate }) => {
   const { t } = useTranslation();
+  const isScreenShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const category = useSelector(state => selectCategory(state, filter));
   const { key, icon } = VARIANTS[filter] ?? {
     key: 'list.emptyCategory',
@@ -27,7 +31,7 @@ const AlarmListEmptyState = ({ filter, onCreate }) => {
   return (
     <EmptyState
       icon={icon}
-      isCompact={filter !== ALL_FILTER}
+      isCompact={filter !== ALL_FILTER || isScreenShort}
       title={t(`${key}.title`)}
       message={t(`${key}.message`)}
     >

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import ClockTime from '../../../components/ClockTime';
@@ -12,15 +12,18 @@ import { getCategoryIcon } from '../../../constants/categoryIcons';
 import { SHADOWS } from '../../../constants/theme';
 import { DAY_MS, MINUTE_MS } from '../../../constants/time';
 import { getLocalEpochDay, getLocalTime } from '../../../domain/localTime';
+import { useNarrowScreen } from '../../../hooks/useNarrowScreen';
 import { useLargeText, useStatus } from '../../../hooks/useStatus';
 import { useNow, useTimeZone } from '../../../hooks/useTime';
 import { formatLabel } from '../../../localization/formatAlarm';
 import { formatRelativeDate } from '../../../localization/formatDate';
-import { formatCountdown, formatTime } from '../../../localization/formatTime';
+import {
+  formatCountdown,
+  formatDuration,
+  formatTime,
+} from '../../../localization/formatTime';
 import { selectCategory } from '../../../store/selectors';
 import { useIsFlagged } from '../hooks/useIsFlagged';
-
-const NARROW_WIDTH = 360;
 
 const NextRingCard = ({ alarm, fireAt, isSnooze }) => {
   const { t } = useTranslation();
@@ -30,7 +33,7 @@ const NextRingCard = ({ alarm, fireAt, isSnooze }) => {
   const today = useStatus('today');
   const is24HourClock = useStatus('is24HourClock');
   const isTextLarge = useLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useNarrowScreen();
   const isFlagged = useIsFlagged(alarm) && !isSnooze;
   const category = useSelector(state =>
     selectCategory(state, alarm.categoryId),
@@ -40,20 +43,23 @@ const NextRingCard = ({ alarm, fireAt, isSnooze }) => {
   const day = isSnooze
     ? t('list.snoozed')
     : formatRelativeDate(getLocalEpochDay(fireAt, timeZone), today);
-  const formatStatus = style =>
-    isFlagged ? t('list.cannotRing') : formatCountdown(remainingMs, style);
+  const statusText = isFlagged
+    ? t('list.cannotRing')
+    : formatCountdown(remainingMs);
   // The ring closes over the last day, or over the length of a snooze.
   const ringSpanMs = isSnooze ? alarm.snoozeMinutes * MINUTE_MS : DAY_MS;
 
   return (
     <PressableScale
       pressedScale={0.98}
+      accessibilityHint={t('list.nextRingHint', {
+        duration: formatDuration(remainingMs, 'spoken'),
+      })}
       aria-label={[
-        t('list.nextRing'),
-        formatLabel(alarm),
         day,
+        formatLabel(alarm),
         formatTime(time, is24HourClock),
-        formatStatus('spoken'),
+        statusText,
       ].join(', ')}
       className="min-h-[134px] flex-row items-center gap-2 overflow-hidden rounded-banner px-5 py-4"
       style={SHADOWS.floating}
@@ -76,7 +82,7 @@ const NextRingCard = ({ alarm, fireAt, isSnooze }) => {
           tone="on-sky"
         />
         <AppText weight="semibold" tone="on-sky">
-          {formatStatus('short')}
+          {statusText}
         </AppText>
       </View>
       {!isTextLarge && (

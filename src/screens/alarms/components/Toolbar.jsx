@@ -9,13 +9,18 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/AppText';
 import GlassSurface from '../../../components/GlassSurface';
+import GradientFill from '../../../components/GradientFill';
 import Icon from '../../../components/Icon';
 import PressableScale from '../../../components/PressableScale';
 import { SHADOWS } from '../../../constants/theme';
+import { useThemeColors } from '../../../hooks/useTheme';
 
 const MIN_BOTTOM_MARGIN = 12;
 
-const styles = StyleSheet.create({ frame: { pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  frame: { pointerEvents: 'box-none' },
+  fade: { pointerEvents: 'none' },
+});
 
 const ToolbarButton = ({ icon, label, routeName }) => {
   const navigation = useNavigation();
@@ -38,14 +43,24 @@ const ToolbarButton = ({ icon, label, routeName }) => {
 const Toolbar = ({ onCreate }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const fadeColor = useThemeColors()['page-bottom'];
   return (
     <View
-      className="absolute inset-x-4 items-center pt-2.5"
+      className="absolute inset-x-0 bottom-0 items-center px-4 pt-2.5"
       style={[
         styles.frame,
-        { bottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) },
+        { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) },
       ]}
     >
+      {/* Rows fade out beneath the pill, so none shows around the home bar. */}
+      <View className="absolute inset-0" style={styles.fade}>
+        <GradientFill
+          stops={[
+            [0, fadeColor, 0],
+            [0.7, fadeColor, 0.96],
+          ]}
+        />
+      </View>
       <GlassSurface radius={32} className="w-full flex-row px-1.5">
         <ToolbarButton
           icon={faCalendarDays}

@@ -6,6 +6,7 @@ import { getLocalEpochDay, getLocalTime } from '../../../domain/localTime';
 import { useStatus } from '../../../hooks/useStatus';
 import { formatDate } from '../../../localization/formatDate';
 import { formatDuration, formatTime } from '../../../localization/formatTime';
+import { preventLineBreaks } from '../../../localization/preventLineBreaks';
 
 const LINE_CLASS = 'justify-center pb-3 pt-1';
 
@@ -32,7 +33,7 @@ const NextRingLine = ({ preview: { occurrences, now, timeZone } }) => {
       text={t('editor.nextRing', {
         date: formatDate(getLocalEpochDay(fireAt, timeZone), today),
         time: formatTime(getLocalTime(fireAt, timeZone), is24HourClock),
-        duration: formatDuration(fireAt - now),
+        duration: preventLineBreaks(formatDuration(fireAt - now)),
       })}
     />
   );

@@ -5,6 +5,7 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import { useStatus } from '../../../hooks/useStatus';
 import { formatDate } from '../../../localization/formatDate';
+import { preventLineBreaks } from '../../../localization/preventLineBreaks';
 import ChoiceField from './ChoiceField';
 import IntervalPanel from './IntervalPanel';
 import MonthlyPanel from './MonthlyPanel';
@@ -25,9 +26,7 @@ const RuleCard = ({ preview }) => {
   const Panel = PANELS[values.mode];
   const followingDates = preview.occurrences
     .slice(1)
-    .map(({ epochDay }) =>
-      formatDate(epochDay, today).replaceAll(' ', '\u00A0'),
-    );
+    .map(({ epochDay }) => preventLineBreaks(formatDate(epochDay, today)));
   return (
     <Card className="gap-2 p-2">
       <ChoiceField

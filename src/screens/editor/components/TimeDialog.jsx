@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import Dialog from '../../../components/overlay/Dialog';
 import SegmentedControl from '../../../components/SegmentedControl';
 import TextField from '../../../components/TextField';
@@ -26,16 +25,8 @@ const TimeDialog = ({ time, onClose }) => {
     <Dialog
       title={t('editor.typeTime')}
       message={t('editor.typeTimeHint', { example })}
-      buttons={
-        <>
-          <Button label={t('common.done')} onPress={submit} />
-          <Button
-            variant="plain"
-            label={t('common.cancel')}
-            onPress={() => onClose()}
-          />
-        </>
-      }
+      confirmLabel={t('common.done')}
+      onConfirm={submit}
     >
       <TextField
         autoFocus

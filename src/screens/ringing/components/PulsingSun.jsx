@@ -1,6 +1,6 @@
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
-import { useEffect } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -10,11 +10,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import GradientFill from '../../../components/GradientFill';
 import Icon from '../../../components/Icon';
-import { useLargeText, useReducedMotion } from '../../../hooks/useStatus';
+import { useReducedMotion } from '../../../hooks/useStatus';
 import { useThemeColors } from '../../../hooks/useTheme';
 
 const PULSE_TIMING = { duration: 1400, easing: Easing.inOut(Easing.sin) };
-const SIZE_PER_HEIGHT = 0.27;
+const MIN_SIZE = 80;
+const MAX_SIZE = 236;
 
 const createCircleStyle = size => ({ width: size, height: size });
 
@@ -30,12 +31,9 @@ const Halo = ({ size, pulse, growth }) => {
   );
 };
 
-/** Decoration, which gives way to large text. */
-const PulsingSun = () => {
+const Sun = ({ size }) => {
   const colors = useThemeColors();
-  const size = useWindowDimensions().height * SIZE_PER_HEIGHT;
   const isMotionReduced = useReducedMotion();
-  const isTextLarge = useLargeText();
   const pulse = useSharedValue(0);
 
   useEffect(() => {
@@ -44,15 +42,8 @@ const PulsingSun = () => {
     );
   }, [isMotionReduced, pulse]);
 
-  if (isTextLarge) {
-    return null;
-  }
   return (
-    <View
-      aria-hidden
-      className="my-3 items-center justify-center"
-      style={createCircleStyle(size)}
-    >
+    <View className="absolute inset-0 items-center justify-center">
       <Halo size={size} pulse={pulse} growth={0.14} />
       <Halo size={size * 0.78} pulse={pulse} growth={0.1} />
       <View
@@ -67,6 +58,21 @@ const PulsingSun = () => {
         />
         <Icon icon={faBell} size={size * 0.21} tone="on-sun" />
       </View>
+    </View>
+  );
+};
+
+/** Decoration that takes whatever height the text leaves. */
+const PulsingSun = () => {
+  const [height, setHeight] = useState(0);
+  const size = Math.min(height * 0.88, MAX_SIZE);
+  return (
+    <View
+      aria-hidden
+      className="grow-[4]"
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+    >
+      {size >= MIN_SIZE && <Sun size={size} />}
     </View>
   );
 };

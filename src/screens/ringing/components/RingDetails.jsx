@@ -16,7 +16,7 @@ const MAX_TIME_SIZE = 96;
 // "12:59 PM" is about 3.4 font sizes wide; the rest is the page margin.
 const TIME_SIZE_PER_WIDTH = 0.24;
 
-const RingDetails = ({ alarm, ring: { snoozeCount } }) => {
+const RingDetails = ({ alarm, ring: { snoozeCount }, otherRingCount }) => {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const today = useStatus('today');
@@ -30,7 +30,7 @@ const RingDetails = ({ alarm, ring: { snoozeCount } }) => {
       count: snoozeCount,
     });
   return (
-    <View className="items-center pt-6">
+    <View className="grow items-center justify-end pt-4">
       {category && (
         <View className="mb-2 max-w-full flex-row items-center gap-2 rounded-full border border-sky-border bg-sky-fill px-4 py-2">
           <Icon icon={getCategoryIcon(category)} size={14} tone="on-sky" />
@@ -61,6 +61,18 @@ const RingDetails = ({ alarm, ring: { snoozeCount } }) => {
       <AppText tone="on-sky" className="mt-1 text-center">
         {[formatLongDate(today, today), snoozeText].filter(Boolean).join(' · ')}
       </AppText>
+      {otherRingCount > 0 && (
+        <View className="mt-3 rounded-field bg-sky-shade px-3 py-1">
+          <AppText
+            size="secondary"
+            weight="medium"
+            tone="on-sky"
+            className="text-center"
+          >
+            {t('ringing.more', { count: otherRingCount })}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 };
