@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 import { createAlarm } from '../createAlarm';
+import WheelPicker from '../fakes/WheelPicker';
 import {
   advanceTimeTo,
   getRow,
@@ -25,6 +26,31 @@ const getWheel = name => screen.getByRole('adjustable', { name });
 const getNextRingLine = () => screen.getByText(/^Next ring:/);
 
 describe('time', () => {
+  test('wheels that report between two renders all keep their values', async () => {
+    await openNewAlarm({ device: { is24HourClock: false } });
+    const [hourPicker, minutePicker, periodPicker] =
+      screen.UNSAFE_getAllByType(WheelPicker);
+    const reportValue = (picker, value) =>
+      picker.props.onValueChanging({ item: { value } });
+
+    await runAndSettle(() => {
+      reportValue(minutePicker, 45);
+      reportValue(periodPicker, 12);
+      reportValue(hourPicker, 9);
+    });
+
+    expect(getNextRingLine()).toHaveTextContent(/9:45\sPM/);
+  });
+
+  test('the time field takes focus once its dialog has appeared', async () => {
+    await openNewAlarm();
+    TextInput.prototype.focus.mockClear();
+
+    await press('Type the time');
+
+    expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
+  });
+
   test('a new alarm’s date follows its time', async () => {
     await openNewAlarm();
     expect(getNextRingLine()).toHaveTextContent(/Tue 14 May, 07:00/);
@@ -186,6 +212,36 @@ describe('saving', () => {
 });
 
 describe('leaving', () => {
+  test('a double tap on Cancel asks once', async () => {
+    await openNewAlarm();
+    await typeText('Label', 'Tea');
+    const cancelButton = screen.getByRole('button', { name: 'Cancel' });
+    await runAndSettle(() => {
+      fireEvent.press(cancelButton);
+      fireEvent.press(cancelButton);
+    });
+
+    await press('Keep editing');
+
+    expect(screen.queryByText('Discard changes?')).not.toBeOnTheScreen();
+  });
+
+  test('VoiceOver’s escape gesture closes a dialog', async () => {
+    await openNewAlarm();
+    await press('Type the time');
+
+    await runAndSettle(() =>
+      fireEvent(
+        screen.getByRole('button', { name: 'Done' }),
+        'accessibilityEscape',
+      ),
+    );
+
+    expect(
+      screen.queryByRole('button', { name: 'Done' }),
+    ).not.toBeOnTheScreen();
+  });
+
   test('Cancel with no change asks nothing', async () => {
     await openNewAlarm();
 

@@ -40,6 +40,8 @@ const OverlayLayer = ({ overlay, isActive }) => {
 
   return (
     <View
+      // A flattened view would not receive VoiceOver's escape gesture.
+      collapsable={false}
       aria-hidden={!isActive}
       className="absolute inset-0"
       style={!isActive && styles.inactive}

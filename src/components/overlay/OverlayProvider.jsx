@@ -2,7 +2,10 @@ import { useCallback, useRef, useState } from 'react';
 import { Keyboard, Modal, View } from 'react-native';
 import { displayName } from '../../../app.json';
 import { FADE_MS } from '../../constants/theme';
-import { OverlayContext } from '../../context/OverlayContext';
+import {
+  DismissOverlaysContext,
+  OverlayContext,
+} from '../../context/OverlayContext';
 import OverlayLayer from './OverlayLayer';
 
 /**
@@ -13,12 +16,20 @@ import OverlayLayer from './OverlayLayer';
 const OverlayProvider = ({ topLayer, children }) => {
   const [overlays, setOverlays] = useState([]);
   const nextIdRef = useRef(0);
+  // The `close` function of each open overlay, by component.
+  const [closers] = useState(() => new Map());
 
   const openOverlay = useCallback(
     (Component, props) =>
       new Promise(resolve => {
+        // The second tap of a double tap arrives before the Modal covers its target.
+        if (closers.has(Component)) {
+          resolve(undefined);
+          return;
+        }
         const id = nextIdRef.current++;
         const close = result => {
+          closers.delete(Component);
           Keyboard.dismiss();
           setOverlays(items =>
             items.map(item =>
@@ -31,13 +42,19 @@ const OverlayProvider = ({ topLayer, children }) => {
           );
           resolve(result);
         };
+        closers.set(Component, close);
         Keyboard.dismiss();
         setOverlays(items => [
           ...items,
           { id, Component, props, close, isOpen: true },
         ]);
       }),
-    [],
+    [closers],
+  );
+
+  const dismissOverlays = useCallback(
+    () => closers.forEach(close => close()),
+    [closers],
   );
 
   const activeOverlay = topLayer
@@ -51,7 +68,9 @@ const OverlayProvider = ({ topLayer, children }) => {
         className="flex-1"
         aria-hidden={Boolean(topLayer || activeOverlay)}
       >
-        {children}
+        <DismissOverlaysContext value={dismissOverlays}>
+          {children}
+        </DismissOverlaysContext>
       </View>
       {(topLayer || overlays.length > 0) && (
         <Modal

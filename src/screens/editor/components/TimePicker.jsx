@@ -1,5 +1,6 @@
 import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
 import { useFormikContext } from 'formik';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -37,9 +38,17 @@ const TimePicker = () => {
   const { hour, minute } = values;
   const hourCycle = is24HourClock ? 24 : 12;
 
-  // Two wheels can spin at once, so each changes only its part of the latest hour.
-  const updateHour = getHour =>
-    setValues(latest => ({ ...latest, hour: getHour(latest.hour) }));
+  // Several wheels can report between two renders, and Formik's updater functions
+  // see only the rendered values. The hour and period wheels share this instead.
+  const latestHourRef = useRef(hour);
+  useLayoutEffect(() => {
+    latestHourRef.current = hour;
+  }, [hour]);
+
+  const updateHour = getHour => {
+    latestHourRef.current = getHour(latestHourRef.current);
+    setFieldValue('hour', latestHourRef.current);
+  };
 
   const openTimeDialog = async () => {
     const time = await openOverlay(TimeDialog, { time: { hour, minute } });
