@@ -70,6 +70,36 @@ test('swiping a pinned row right reveals Unpin', async ({ page }) => {
     .toBe(true);
 });
 
+test('swiping a second row closes the first', async ({ page }) => {
+  await openApp(page, { alarms: SAMPLE_ALARMS });
+
+  await dragBy(page, getRow(page, 'Wake up'), -130, 0);
+  await dragBy(page, getRow(page, 'Power nap'), -130, 0);
+
+  await expect(getRow(page, 'Wake up')).toBeEnabled();
+  await expect(page.getByRole('button', { name: 'Duplicate' })).toHaveCount(1);
+});
+
+test('a row opens its alarm after a cancelled swipe', async ({ page }) => {
+  await openApp(page, { alarms: SAMPLE_ALARMS });
+  const row = getRow(page, 'Wake up');
+  const { x, y, width, height } = await row.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const getPoint = deltaX => ({ x: x + width / 2 + deltaX, y: y + height / 2 });
+  await sendTouch('touchStart', [getPoint(0)]);
+  for (const deltaX of [-20, -40, -60, -80]) {
+    await sendTouch('touchMove', [getPoint(deltaX)]);
+  }
+  await expect(page.getByRole('button', { name: 'Duplicate' })).toBeAttached();
+  await sendTouch('touchCancel', []);
+
+  await row.click();
+
+  await expect(page.getByRole('heading', { name: 'Edit alarm' })).toBeVisible();
+});
+
 test('check 11: a dragged pinned row keeps its position after a reload', async ({
   page,
 }) => {

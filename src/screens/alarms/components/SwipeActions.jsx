@@ -1,7 +1,11 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import PressableScale from '../../../components/PressableScale';
@@ -10,6 +14,9 @@ const ACTION_WIDTH = 72;
 const PANEL_MARGIN = 8;
 
 const FILL_CLASSES = { primary: 'bg-primary', danger: 'bg-danger' };
+
+// The ref of the row that was swiped last, which closes when another is swiped.
+let lastSwipedRef = null;
 
 const ActionButton = ({
   action: { label, icon, tone = 'primary' },
@@ -43,11 +50,31 @@ const ActionPanel = ({ side, width, translation, children }) => {
   );
 };
 
+/** Swipeable calls no `onSwipeableClose` after a cancelled swipe, so this watches its position. */
+const SwipeObserver = ({ translation, onSwipedChange }) => {
+  useAnimatedReaction(
+    () => translation.get() !== 0,
+    (isSwiped, wasSwiped) => {
+      if (isSwiped !== Boolean(wasSwiped)) {
+        scheduleOnRN(onSwipedChange, isSwiped);
+      }
+    },
+  );
+  return null;
+};
+
 /** Reveals those of `actions` that have a `swipeSide` beside `children(isSwiped)`. */
 const SwipeActions = ({ actions, children }) => {
   const swipeableRef = useRef(null);
   // The buttons mount only during a swipe, which keeps a long list light.
   const [isSwiped, setIsSwiped] = useState(false);
+
+  useEffect(() => {
+    if (isSwiped && lastSwipedRef !== swipeableRef) {
+      lastSwipedRef?.current?.close();
+      lastSwipedRef = swipeableRef;
+    }
+  }, [isSwiped]);
 
   const renderActions = (side, translation) => {
     const sideActions = actions.filter(action => action.swipeSide === side);
@@ -76,15 +103,18 @@ const SwipeActions = ({ actions, children }) => {
     <Swipeable
       ref={swipeableRef}
       overshootFriction={8}
-      renderLeftActions={(progress, translation) =>
-        renderActions('left', translation)
-      }
+      renderLeftActions={(progress, translation) => (
+        <>
+          <SwipeObserver
+            translation={translation}
+            onSwipedChange={setIsSwiped}
+          />
+          {renderActions('left', translation)}
+        </>
+      )}
       renderRightActions={(progress, translation) =>
         renderActions('right', translation)
       }
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableWillOpen={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
     >
       {children(isSwiped)}
     </Swipeable>
