@@ -16,12 +16,12 @@ import { selectIsRinging } from './src/store/selectors';
 import { cleanUpSoundFiles } from './src/store/thunks/sounds';
 import { watchDevice } from './src/store/watchDevice';
 
-const Screens = () => {
+const Screens = ({ skipsInitialUrl }) => {
   const isRinging = useSelector(selectIsRinging);
   return (
     <ToastProvider>
       <OverlayProvider topLayer={isRinging && <Ringing />}>
-        <RootStack />
+        <RootStack skipsInitialUrl={skipsInitialUrl} />
       </OverlayProvider>
     </ToastProvider>
   );
@@ -30,6 +30,8 @@ const Screens = () => {
 /** `services` is everything that touches the device; see docs/architecture.md. */
 const App = ({ services }) => {
   const [store] = useState(() => createAppStore(services));
+  // Opening the launch URL again would repeat its import, or the render error.
+  const [hasRecovered, setHasRecovered] = useState(false);
 
   useEffect(() => {
     services.appLifecycle.hideSplashScreen();
@@ -43,8 +45,11 @@ const App = ({ services }) => {
         <ServicesContext value={services}>
           <Provider store={store}>
             <I18nextProvider i18n={i18n}>
-              <ErrorBoundary FallbackComponent={Recovery}>
-                <Screens />
+              <ErrorBoundary
+                FallbackComponent={Recovery}
+                onReset={() => setHasRecovered(true)}
+              >
+                <Screens skipsInitialUrl={hasRecovered} />
               </ErrorBoundary>
             </I18nextProvider>
           </Provider>

@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
+import { useDismissOverlays } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
 import { parseLink } from '../domain/parseLink';
 import { selectAlarm } from '../store/selectors';
@@ -28,15 +29,22 @@ const openLink = async (url, navigation, store) => {
 };
 
 /** Opens widget taps, voice actions and audio files once `isReady`. */
-export const useIncomingLinks = (navigation, isReady) => {
+export const useIncomingLinks = (navigation, { isReady, skipsInitialUrl }) => {
   const { links } = useServices();
   const store = useStore();
+  const dismissOverlays = useDismissOverlays();
   useEffect(() => {
     if (!isReady) {
       return undefined;
     }
-    const handleUrl = url => url && openLink(url, navigation, store);
-    links.getInitialUrl().then(handleUrl);
+    const handleUrl = url => {
+      // A sheet or dialog belongs to the screen that the link replaces.
+      dismissOverlays();
+      openLink(url, navigation, store);
+    };
+    if (!skipsInitialUrl) {
+      links.getInitialUrl().then(url => url && handleUrl(url));
+    }
     return links.addListener(handleUrl);
-  }, [isReady, links, navigation, store]);
+  }, [dismissOverlays, isReady, links, navigation, skipsInitialUrl, store]);
 };

@@ -35,13 +35,13 @@ const createNavigationTheme = themeName => {
 // A link to another alarm opens a second editor instead of reusing the first.
 const getEditorId = ({ params }) => params?.alarmId ?? 'new';
 
-const RootStack = () => {
+const RootStack = ({ skipsInitialUrl }) => {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const themeName = useThemeName();
   const theme = useMemo(() => createNavigationTheme(themeName), [themeName]);
   const animation = useReducedMotion() ? 'fade' : 'default';
-  useIncomingLinks(navigationRef, isReady);
+  useIncomingLinks(navigationRef, { isReady, skipsInitialUrl });
 
   return (
     <NavigationContainer

@@ -36,3 +36,13 @@ test('a voice action with no time opens the editor', async () => {
 
   expect(screen.getByRole('heading', { name: 'New alarm' })).toBeOnTheScreen();
 });
+
+test('a link dismisses an open sheet', async () => {
+  const { links } = await renderApp({ alarms });
+  await press('New alarm');
+  await press(/^Category/);
+
+  await runAndSettle(() => links.open(`larkbell://alarm/${alarms[0].id}`));
+
+  expect(screen.getByDisplayValue('Tea')).toBeOnTheScreen();
+});

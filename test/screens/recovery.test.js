@@ -7,15 +7,18 @@ const FailingWheel = () => {
   throw new Error('WheelPicker failed to render');
 };
 
+const createFailingServices = () => ({
+  ...createFakeServices({ alarms: [createAlarm({ label: 'Tea' })] }),
+  WheelPicker: FailingWheel,
+});
+
+// React logs every error that a boundary catches.
+const silenceConsoleError = () =>
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+
 const renderAfterError = async () => {
-  // React logs every error that a boundary catches.
-  const consoleError = jest
-    .spyOn(console, 'error')
-    .mockImplementation(() => {});
-  const services = await launchApp({
-    ...createFakeServices({ alarms: [createAlarm({ label: 'Tea' })] }),
-    WheelPicker: FailingWheel,
-  });
+  const consoleError = silenceConsoleError();
+  const services = await launchApp(createFailingServices());
   await press('New alarm');
   consoleError.mockRestore();
   return services;
@@ -38,4 +41,16 @@ test('after a render error an alarm still rings and can be stopped', async () =>
   await press('Stop');
 
   expect(services.alarmScheduler.listAlarmIds('ringing')).toEqual([]);
+});
+
+test('reopening does not repeat the link that led to the error', async () => {
+  const consoleError = silenceConsoleError();
+  const services = createFailingServices();
+  services.links.initialUrl = 'larkbell://alarm/new';
+  await launchApp(services);
+  consoleError.mockRestore();
+
+  await press('Reopen Larkbell');
+
+  expect(getRow('Tea')).toBeOnTheScreen();
 });
