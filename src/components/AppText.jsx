@@ -8,7 +8,6 @@ const SIZE_CLASSES = {
   headline: 'text-headline',
   body: 'text-body',
   secondary: 'text-secondary',
-  caption: 'text-caption',
 };
 
 const WEIGHT_CLASSES = {

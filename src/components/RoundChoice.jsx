@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import AppText from './AppText';
-import PressableScale from './PressableScale';
 import { useHaptics } from '../hooks/useHaptics';
 import { useLargeText } from '../hooks/useStatus';
+import AppText from './AppText';
+import PressableScale from './PressableScale';
 
 /** A round choice in a wrapping grid of seven columns, or four at large text sizes. */
 const RoundChoice = ({
@@ -14,6 +14,8 @@ const RoundChoice = ({
 }) => {
   const playHaptic = useHaptics();
   const isTextLarge = useLargeText();
+  // Yoga derives the height from the width before it applies `maxWidth`.
+  const maxSizeClass = isTextLarge ? 'max-h-16 max-w-16' : 'max-h-11 max-w-11';
   const unselectedClass = isBare ? '' : 'bg-control';
   return (
     <PressableScale
@@ -28,7 +30,7 @@ const RoundChoice = ({
       {...props}
     >
       <View
-        className={`aspect-square w-full items-center justify-center rounded-full ${isTextLarge ? 'max-w-16' : 'max-w-11'} ${isSelected ? 'bg-primary' : unselectedClass}`}
+        className={`aspect-square w-full items-center justify-center rounded-full ${maxSizeClass} ${isSelected ? 'bg-primary' : unselectedClass}`}
       >
         <AppText
           weight={isBare && !isSelected ? 'regular' : 'semibold'}

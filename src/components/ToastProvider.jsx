@@ -2,18 +2,20 @@ import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, FadeInDown, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FADE_MS, SHADOWS } from '../constants/theme';
 import { ToastContext } from '../context/ToastContext';
 import { useReducedMotion } from '../hooks/useStatus';
 import AppText from './AppText';
+import { FADE_IN, FADE_OUT } from './fadeAnimations';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 const TOOLBAR_CLEARANCE = 100;
+const SLIDE_IN = FadeInDown.duration(FADE_MS);
 
 const styles = StyleSheet.create({
   host: { pointerEvents: 'box-none' },
@@ -58,7 +60,7 @@ const Toast = ({ message, isError, action, onHide }) => (
 const ToastProvider = ({ children }) => {
   const [toast, setToast] = useState(null);
   const insets = useSafeAreaInsets();
-  const entering = useReducedMotion() ? FadeIn : FadeInDown;
+  const entering = useReducedMotion() ? FADE_IN : SLIDE_IN;
 
   useEffect(() => {
     if (!toast) {
@@ -77,8 +79,8 @@ const ToastProvider = ({ children }) => {
       {children}
       {toast && (
         <Animated.View
-          entering={entering.duration(FADE_MS)}
-          exiting={FadeOut.duration(FADE_MS)}
+          entering={entering}
+          exiting={FADE_OUT}
           className="absolute inset-x-4 items-center"
           style={[styles.host, { bottom: insets.bottom + TOOLBAR_CLEARANCE }]}
         >

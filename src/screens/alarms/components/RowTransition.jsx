@@ -1,10 +1,8 @@
-import Animated, { FadeIn, FadeInDown, FadeOut } from 'react-native-reanimated';
-import { FADE_MS } from '../../../constants/theme';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { FADE_IN, FADE_OUT } from '../../../components/fadeAnimations';
 import { useReducedMotion } from '../../../hooks/useStatus';
 
 const SPRING_IN = FadeInDown.springify();
-const FADE_IN = FadeIn.duration(FADE_MS);
-const FADE_OUT = FadeOut.duration(FADE_MS);
 
 const RowTransition = ({ children }) => (
   <Animated.View

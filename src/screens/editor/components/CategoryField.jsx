@@ -53,6 +53,8 @@ const CategoryField = () => {
   const [{ value: categoryId }, , { setValue }] = useField('categoryId');
   const category = useSelector(state => selectCategory(state, categoryId));
   const resultTarget = useRouteResult('createdCategoryId', setValue);
+  // At large text sizes "Uncategorised" needs the tile's width to stay on one line.
+  const hasTile = !useLargeText() || Boolean(category);
 
   const openSheet = async () => {
     const chosenId = await openOverlay(CategorySheet, {
@@ -66,7 +68,7 @@ const CategoryField = () => {
 
   return (
     <ListRow
-      leading={<CategoryTile category={category} />}
+      leading={hasTile && <CategoryTile category={category} />}
       title={t('editor.category')}
       value={category?.name ?? t('common.uncategorised')}
       onPress={openSheet}

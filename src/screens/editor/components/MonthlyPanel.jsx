@@ -2,12 +2,12 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
+import RoundChoice from '../../../components/RoundChoice';
 import { listWeekdaysFrom } from '../../../domain/calendar';
 import { MONTH_WEEK_NUMBERS } from '../../../domain/repeatRule';
 import { useStatus } from '../../../hooks/useStatus';
 import { formatWeekday } from '../../../localization/formatDate';
 import ChoiceField from './ChoiceField';
-import RoundChoice from '../../../components/RoundChoice';
 
 const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => index + 1);
 const SHORTEST_MONTH_LENGTH = 28;

@@ -1,10 +1,10 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import RoundChoice from '../../../components/RoundChoice';
 import { listWeekdaysFrom } from '../../../domain/calendar';
 import { useStatus } from '../../../hooks/useStatus';
 import { formatWeekday } from '../../../localization/formatDate';
-import RoundChoice from '../../../components/RoundChoice';
 import PanelError from './PanelError';
 
 const WeekdaysField = ({ preview }) => {
