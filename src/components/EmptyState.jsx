@@ -1,9 +1,8 @@
 import { View } from 'react-native';
+import { DAWN_HOUR } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import SkyFill from './SkyFill';
-
-const DAWN_HOUR = 6;
 
 /** An icon on a disc of the sky at `hour`, a title, a message and `children`. */
 const EmptyState = ({

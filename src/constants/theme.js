@@ -95,5 +95,9 @@ export const SKIES = [
   { lastHour: 20, stops: ['#3A2668', '#8E3A6B', '#B5502A'], hasGlow: true },
 ];
 
+/** The hours whose skies decorate pictures that show no alarm. */
+export const NIGHT_HOUR = 0;
+export const DAWN_HOUR = 6;
+
 export const SPRING = { damping: 26, stiffness: 340, mass: 1 };
 export const FADE_MS = 180;

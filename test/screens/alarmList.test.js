@@ -74,6 +74,20 @@ describe('order and filters', () => {
     expect(listRowLabels()).toEqual(expectedLabels);
   });
 
+  test('a filter whose chip went away does not hide a new alarm', async () => {
+    await renderApp({
+      alarms: createAlarms({ label: 'Tea', categoryId: WORK.id }),
+    });
+    await press('Work', 'radio');
+    await runAccessibilityAction(getRow('Tea'), 'delete');
+    await press('Delete');
+
+    await press('Create');
+    await press('Save');
+
+    expect(listRowLabels()).toEqual(['Alarm']);
+  });
+
   test('an alarm created from an empty category belongs to it', async () => {
     await renderApp({ alarms });
     await press('Rest', 'radio');

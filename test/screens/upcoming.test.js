@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createAlarm, createUuid } from '../createAlarm';
-import { press, renderApp } from '../renderApp';
+import { advanceTimeTo, press, renderApp } from '../renderApp';
 
 const openUpcoming = async (fieldSets, options) => {
   const alarms = fieldSets.map((fields, index) =>
     createAlarm({ id: createUuid(index + 1), ...fields }),
   );
-  await renderApp({ alarms, ...options });
+  const services = await renderApp({ alarms, ...options });
   await press('Upcoming');
+  return services;
 };
 
 const getDay = name => screen.getByRole('radio', { name });
@@ -48,6 +49,14 @@ test('the next month shows a day-31 alarm on its last day', async () => {
   expect(screen.getAllByRole('radio', { name: /1 ring$/ })).toEqual([
     getDay(/^Sunday 30 June/),
   ]);
+});
+
+test('at midnight the chosen day moves on, also into a new month', async () => {
+  const services = await openUpcoming([], { now: '2024-05-31T23:58:00+02:00' });
+
+  await advanceTimeTo(services, '2024-06-01T00:01:00+02:00');
+
+  expect(getDay(/^Saturday 1 June/)).toBeChecked();
 });
 
 test('the week starts on the locale’s first day', async () => {

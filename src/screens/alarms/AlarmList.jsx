@@ -24,7 +24,6 @@ import PauseCategoryButton from './components/PauseCategoryButton';
 import PinnedSection from './components/PinnedSection';
 import RowTransition from './components/RowTransition';
 import Toolbar from './components/Toolbar';
-import { useCreateAlarm } from './hooks/useCreateAlarm';
 
 const TOOLBAR_CLEARANCE = 104;
 const ROW_LAYOUT_TRANSITION = LinearTransition.duration(260);
@@ -46,6 +45,10 @@ const AlarmList = () => {
   const [chosenFilter, setChosenFilter] = useState(ALL_FILTER);
   const filters = useSelector(selectFilters, shallowEqual);
   const filter = filters.includes(chosenFilter) ? chosenFilter : ALL_FILTER;
+  // Otherwise the choice would return with its chip, and hide a new alarm.
+  if (filter !== chosenFilter) {
+    setChosenFilter(filter);
+  }
   const hasAlarms = useSelector(state => state.alarms.length > 0);
   const pinnedIds = useSelector(
     state => selectPinnedAlarmIds(state, filter),
@@ -55,7 +58,6 @@ const AlarmList = () => {
     state => selectUnpinnedAlarmIds(state, filter),
     shallowEqual,
   );
-  const createAlarm = useCreateAlarm(filter);
 
   const header = (
     <View className="pb-1">
@@ -91,6 +93,8 @@ const AlarmList = () => {
           isMotionReduced ? undefined : ROW_LAYOUT_TRANSITION
         }
         skipEnteringExitingAnimations
+        // Android's default detaches rows that a layout animation still moves.
+        removeClippedSubviews={false}
         showsVerticalScrollIndicator={false}
         initialNumToRender={7}
         windowSize={7}
@@ -100,12 +104,10 @@ const AlarmList = () => {
         ]}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          pinnedIds.length > 0 ? null : (
-            <AlarmListEmptyState filter={filter} onCreate={createAlarm} />
-          )
+          pinnedIds.length > 0 ? null : <AlarmListEmptyState filter={filter} />
         }
       />
-      <Toolbar onCreate={createAlarm} />
+      <Toolbar filter={filter} />
     </Screen>
   );
 };

@@ -6,13 +6,12 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
 import ScrollScreen from '../../components/ScrollScreen';
+import { NIGHT_HOUR } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useStatus } from '../../hooks/useStatus';
 import PermissionRequest from './components/PermissionRequest';
 import RingWarnings from './components/RingWarnings';
-
-const NIGHT_HOUR = 0;
 
 const getCondition = (permission, ringWarnings) => {
   if (permission !== 'granted') {

@@ -10,14 +10,14 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionTitle from '../../components/SectionTitle';
-import { toIsoDate } from '../../domain/calendar';
+import { NIGHT_HOUR } from '../../constants/theme';
+import { getMonthIndex, toIsoDate } from '../../domain/calendar';
 import { useStatus } from '../../hooks/useStatus';
 import { formatLongDate } from '../../localization/formatDate';
 import UpcomingRow from './components/UpcomingRow';
 import { useUpcomingRings } from './hooks/useUpcomingRings';
 
 const BOTTOM_MARGIN = 16;
-const NIGHT_HOUR = 0;
 const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: 16 };
 
 const EmptyDay = () => {
@@ -63,6 +63,8 @@ const Upcoming = () => {
           <>
             <Card className="mt-1 px-1 py-1.5">
               <MonthCalendar
+                // The calendar reads its month once; a new month can move the selected day.
+                key={getMonthIndex(today)}
                 selectedDate={toIsoDate(selectedDay)}
                 minDate={toIsoDate(today)}
                 getDayMarks={getDayMarks}

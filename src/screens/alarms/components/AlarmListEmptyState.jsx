@@ -12,6 +12,7 @@ import {
   PINNED_FILTER,
   selectCategory,
 } from '../../../store/selectors';
+import { useCreateAlarm } from '../hooks/useCreateAlarm';
 
 const SHORT_SCREEN_HEIGHT = 700;
 
@@ -20,8 +21,9 @@ const VARIANTS = {
   [PINNED_FILTER]: { key: 'list.emptyPinned', icon: faThumbtack },
 };
 
-const AlarmListEmptyState = ({ filter, onCreate }) => {
+const AlarmListEmptyState = ({ filter }) => {
   const { t } = useTranslation();
+  const createAlarm = useCreateAlarm(filter);
   const isScreenShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const category = useSelector(state => selectCategory(state, filter));
   const { key, icon } = VARIANTS[filter] ?? {
@@ -39,7 +41,7 @@ const AlarmListEmptyState = ({ filter, onCreate }) => {
         icon={faPlus}
         label={t('list.empty.create')}
         containerClassName="mt-6 min-w-[220px]"
-        onPress={onCreate}
+        onPress={createAlarm}
       />
     </EmptyState>
   );

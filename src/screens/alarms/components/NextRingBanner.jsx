@@ -5,10 +5,9 @@ import { shallowEqual, useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import SkyFill from '../../../components/SkyFill';
+import { NIGHT_HOUR } from '../../../constants/theme';
 import { selectNextRing } from '../../../store/selectors';
 import NextRingCard from './NextRingCard';
-
-const NIGHT_HOUR = 0;
 
 const AllOffCard = () => {
   const { t } = useTranslation();

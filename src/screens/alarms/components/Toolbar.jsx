@@ -4,6 +4,7 @@ import { faMusic } from '@fortawesome/free-solid-svg-icons/faMusic';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faTags } from '@fortawesome/free-solid-svg-icons/faTags';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +15,7 @@ import Icon from '../../../components/Icon';
 import PressableScale from '../../../components/PressableScale';
 import { SHADOWS } from '../../../constants/theme';
 import { useThemeColors } from '../../../hooks/useTheme';
+import { useCreateAlarm } from '../hooks/useCreateAlarm';
 
 const MIN_BOTTOM_MARGIN = 12;
 
@@ -39,10 +41,11 @@ const ToolbarButton = ({ icon, label, routeName }) => {
   );
 };
 
-/** The floating pill with its raised + button. */
-const Toolbar = ({ onCreate }) => {
+/** The floating pill with its raised + button, which creates an alarm that `filter` shows. */
+const Toolbar = ({ filter }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const createAlarm = useCreateAlarm(filter);
   const fadeColor = useThemeColors()['page-bottom'];
   return (
     <View
@@ -90,7 +93,7 @@ const Toolbar = ({ onCreate }) => {
         containerClassName="absolute top-0"
         className="h-[62px] w-[62px] items-center justify-center rounded-full bg-primary"
         style={SHADOWS.floating}
-        onPress={onCreate}
+        onPress={createAlarm}
       >
         <Icon icon={faPlus} size={22} tone="on-primary" />
       </PressableScale>
@@ -98,4 +101,4 @@ const Toolbar = ({ onCreate }) => {
   );
 };
 
-export default Toolbar;
+export default memo(Toolbar);

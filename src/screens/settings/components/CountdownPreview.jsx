@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import IconTile from '../../../components/IconTile';
+import { NIGHT_HOUR } from '../../../constants/theme';
 import { useExampleRings } from '../hooks/useExampleRings';
-import PreviewFrame, { NIGHT_HOUR, PreviewText } from './PreviewFrame';
+import PreviewFrame, { PreviewText } from './PreviewFrame';
 
 const CountdownPreview = () => {
   const { t } = useTranslation();

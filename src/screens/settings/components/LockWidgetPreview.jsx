@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import ClockTime from '../../../components/ClockTime';
 import Icon from '../../../components/Icon';
 import ProgressRing from '../../../components/ProgressRing';
+import { NIGHT_HOUR } from '../../../constants/theme';
 import { useStatus } from '../../../hooks/useStatus';
 import { formatTimeParts } from '../../../localization/formatTime';
 import { useExampleRings } from '../hooks/useExampleRings';
-import PreviewFrame, { NIGHT_HOUR, PreviewText } from './PreviewFrame';
+import PreviewFrame, { PreviewText } from './PreviewFrame';
 
 /** The inline widget above the circular and rectangular ones. */
 const LockWidgetPreview = () => {

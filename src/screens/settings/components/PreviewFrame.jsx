@@ -3,8 +3,6 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import ShiftedSkyFill from '../../../components/ShiftedSkyFill';
 
-export const NIGHT_HOUR = 0;
-
 /** One line of a picture. It ignores the user's text size, as the picture does. */
 export const PreviewText = props => (
   <AppText

@@ -5,10 +5,9 @@ import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import ShiftedSkyFill from '../../../components/ShiftedSkyFill';
+import { DAWN_HOUR } from '../../../constants/theme';
 import { useLargeText } from '../../../hooks/useStatus';
 import { selectSound } from '../../../store/selectors';
-
-const DAWN_HOUR = 6;
 
 /** Says what the checkmark means in the sound library. Its height does not depend on the sound. */
 const DefaultSoundCard = ({ soundId }) => {

@@ -16,7 +16,7 @@ import { selectAlarms, selectCategories } from '../../../store/selectors';
 /** Today if an alarm still rings today, else the day of the next ring. */
 const getInitialDay = (alarms, now, timeZone) => {
   const fireTimes = alarms
-    .filter(alarm => alarm.enabled)
+    .filter(alarm => alarm.nextFireAt !== null)
     .map(alarm => Date.parse(alarm.nextFireAt));
   return getLocalEpochDay(
     fireTimes.length > 0 ? Math.min(...fireTimes) : now,
@@ -32,9 +32,11 @@ export const useUpcomingRings = () => {
   const today = useStatus('today');
   const alarms = useSelector(selectAlarms);
   const categories = useSelector(selectCategories);
-  const [selectedDay, setSelectedDay] = useState(() =>
+  const [chosenDay, setChosenDay] = useState(() =>
     getInitialDay(alarms, now, timeZone),
   );
+  // The chosen day can pass while the screen is open.
+  const selectedDay = Math.max(today, chosenDay);
   const monthIndex = getMonthIndex(selectedDay);
   const minuteStart = now - (now % MINUTE_MS);
   const ringsByDay = useMemo(
@@ -63,8 +65,7 @@ export const useUpcomingRings = () => {
     selectedDay,
     selectedRings: ringsByDay.get(selectedDay) ?? [],
     getDayMarks,
-    selectDate: date => setSelectedDay(toEpochDay(date)),
-    showMonth: index =>
-      setSelectedDay(Math.max(today, getFirstDayOfMonth(index))),
+    selectDate: date => setChosenDay(toEpochDay(date)),
+    showMonth: index => setChosenDay(getFirstDayOfMonth(index)),
   };
 };
