@@ -3,24 +3,24 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider, useSelector } from 'react-redux';
+import { Provider } from 'react-redux';
 import OverlayProvider from './src/components/overlay/OverlayProvider';
 import ToastProvider from './src/components/ToastProvider';
 import { ServicesContext } from './src/context/ServicesContext';
 import i18n from './src/localization/i18n';
 import Recovery from './src/screens/recovery/Recovery';
+import { useRingLayer } from './src/screens/ringing/hooks/useRingLayer';
 import Ringing from './src/screens/ringing/Ringing';
 import RootStack from './src/stacks/RootStack';
 import { createAppStore } from './src/store/createAppStore';
-import { selectIsRinging } from './src/store/selectors';
 import { cleanUpSoundFiles } from './src/store/thunks/sounds';
 import { watchDevice } from './src/store/watchDevice';
 
 const Screens = ({ skipsInitialUrl }) => {
-  const isRinging = useSelector(selectIsRinging);
+  const hasRingLayer = useRingLayer();
   return (
     <ToastProvider>
-      <OverlayProvider topLayer={isRinging && <Ringing />}>
+      <OverlayProvider topLayer={hasRingLayer && <Ringing />}>
         <RootStack skipsInitialUrl={skipsInitialUrl} />
       </OverlayProvider>
     </ToastProvider>

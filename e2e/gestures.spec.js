@@ -41,6 +41,17 @@ test('an alarm set on the wheels rings, snoozes, rings again and stops', async (
   await expect(page.getByText('All alarms are off')).toBeVisible();
 });
 
+test('a double tap on Stop reaches nothing beneath it', async ({ page }) => {
+  await openApp(page, { alarms: SAMPLE_ALARMS });
+  await jumpToNextRing(page);
+
+  await page.getByRole('button', { name: 'Stop' }).dblclick();
+
+  await expect(
+    page.getByRole('heading', { name: 'Alarms', exact: true }),
+  ).toBeVisible();
+});
+
 test('swiping a row left reveals Delete', async ({ page }) => {
   await openApp(page, { alarms: SAMPLE_ALARMS });
 

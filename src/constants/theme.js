@@ -101,3 +101,6 @@ export const DAWN_HOUR = 6;
 
 export const SPRING = { damping: 26, stiffness: 340, mass: 1 };
 export const FADE_MS = 180;
+
+/** A second tap within this time counts as part of a double tap. */
+export const DOUBLE_TAP_MS = 500;

@@ -1,12 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { MINUTE_MS } from '../../src/constants/time';
-import { createAlarm } from '../createAlarm';
+import { createAlarm, createUuid } from '../createAlarm';
 import {
   advanceTime,
   advanceTimeTo,
   press,
   renderApp,
+  runAndSettle,
   typeText,
 } from '../renderApp';
 
@@ -25,6 +26,19 @@ test('Stop ends the ring and schedules the next one', async () => {
 
   expect(alarmScheduler.listAlarmIds('ringing')).toEqual([]);
   expect(screen.getByText('Rings in 1 d')).toBeOnTheScreen();
+});
+
+test('a double tap on Stop leaves a second alarm ringing', async () => {
+  const alarms = [1, 2].map(index => createAlarm({ id: createUuid(index) }));
+  const services = await renderApp({ alarms });
+  await advanceTimeTo(services, RING_AT);
+  const tapStop = () =>
+    fireEvent.press(screen.getByRole('button', { name: 'Stop' }));
+
+  await act(async () => tapStop());
+  await runAndSettle(tapStop);
+
+  expect(services.alarmScheduler.listAlarmIds('ringing')).toHaveLength(1);
 });
 
 test('there is no Snooze button when snooze is off', async () => {

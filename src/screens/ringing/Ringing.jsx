@@ -19,7 +19,8 @@ const Ringing = () => {
   useEffect(() => Keyboard.dismiss(), []);
 
   if (!alarm) {
-    return null;
+    // Takes the touches just after the last ring; see useRingLayer.
+    return <View className="absolute inset-0" />;
   }
   return (
     <View className="absolute inset-0 bg-on-sky-inverse">

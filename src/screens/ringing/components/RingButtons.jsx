@@ -1,12 +1,15 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../../components/AppText';
 import PressableScale from '../../../components/PressableScale';
+import { DOUBLE_TAP_MS } from '../../../constants/theme';
 import { useToast } from '../../../context/ToastContext';
 import { useAccessibilityFocus } from '../../../hooks/useAccessibilityFocus';
 import { snoozeRing, stopRing } from '../../../store/thunks/rings';
+
+const styles = StyleSheet.create({ inactive: { pointerEvents: 'none' } });
 
 /** Stop comes first in focus order, and last on screen, under the thumb. */
 const RingButtons = ({ alarm }) => {
@@ -15,7 +18,14 @@ const RingButtons = ({ alarm }) => {
   const showToast = useToast();
   const stopRef = useAccessibilityFocus();
   const [hasSnoozeFailed, setHasSnoozeFailed] = useState(false);
+  const [acceptsTouches, setAcceptsTouches] = useState(false);
   const count = alarm.snoozeMinutes;
+
+  // A tap meant for the previous ring or screen must not end a ring that just appeared.
+  useEffect(() => {
+    const timerId = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timerId);
+  }, []);
 
   const snooze = async () => {
     if (await dispatch(snoozeRing(alarm.id))) {
@@ -26,7 +36,12 @@ const RingButtons = ({ alarm }) => {
   };
 
   return (
-    <View className="flex-col-reverse gap-3.5">
+    <View
+      // Flattening it would move Stop to a new parent and drop its screen-reader focus.
+      collapsable={false}
+      className="flex-col-reverse gap-3.5"
+      style={!acceptsTouches && styles.inactive}
+    >
       <PressableScale
         ref={stopRef}
         aria-label={t('ringing.stop')}
