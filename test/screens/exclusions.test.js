@@ -235,3 +235,14 @@ describe('pausing a category', () => {
     expect(screen.getByText('Paused 15 May to 27 May')).toBeOnTheScreen();
   });
 });
+
+test('a pause sheet left open past midnight starts today', async () => {
+  const services = await renderAlarm();
+  await runAccessibilityAction(getRow('Tea'), 'pause');
+
+  await advanceTimeTo(services, '2024-05-14T00:01:00+02:00');
+
+  expect(
+    screen.getByRole('button', { name: 'First day, Today' }),
+  ).toBeOnTheScreen();
+});

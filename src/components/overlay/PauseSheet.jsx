@@ -26,8 +26,10 @@ const PauseSheet = ({ title, alarms, onClose }) => {
   const today = useStatus('today');
   const is24HourClock = useStatus('is24HourClock');
   const time = { now: useNow(), timeZone: useTimeZone() };
-  const [startDate, setStartDate] = useState(toIsoDate(today));
+  const [chosenStartDate, setChosenStartDate] = useState(toIsoDate(today));
   const [chosenEndDate, setChosenEndDate] = useState('');
+  // The chosen first day can pass while the sheet is open.
+  const startDate = toIsoDate(Math.max(today, toEpochDay(chosenStartDate)));
   // Until it is chosen, and whenever the first day passes it, the last day follows.
   const endDate =
     chosenEndDate >= startDate
@@ -56,7 +58,7 @@ const PauseSheet = ({ title, alarms, onClose }) => {
           title={t('exclusions.firstDay')}
           date={startDate}
           minDate={toIsoDate(today)}
-          onChange={setStartDate}
+          onChange={setChosenStartDate}
         />
         <DateRow
           title={t('exclusions.lastDay')}
