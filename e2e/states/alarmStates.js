@@ -8,6 +8,7 @@ import {
   jumpToNextRing,
   tapButton,
 } from '../support/phone';
+import { createState, tapRadio } from './createState';
 
 const SAMPLES = { alarms: SAMPLE_ALARMS };
 const LONGEST_ALARM = createAlarm({
@@ -24,17 +25,8 @@ const LONGEST_ALARM = createAlarm({
   },
 });
 
-const tapRadio = (page, name) =>
-  page.getByRole('radio', { name, exact: true }).click();
-
-const createEditorState = (...radioNames) => ({
-  open: async page => {
-    await tapButton(page, 'New alarm');
-    for (const name of radioNames) {
-      await tapRadio(page, name);
-    }
-  },
-});
+const createEditorState = (...radioNames) =>
+  createState({}, 'New alarm', ...radioNames.map(tapRadio));
 
 const openEditorThen = buttonName => async page => {
   await getRow(page, 'Wake up').click();
@@ -52,7 +44,7 @@ export const ALARM_STATES = {
   'list-empty': {},
   'list-empty-category': {
     phone: { alarms: [createAlarm()] },
-    open: page => tapRadio(page, 'Work'),
+    open: tapRadio('Work'),
   },
   'list-all-off': {
     phone: {
@@ -92,12 +84,12 @@ export const ALARM_STATES = {
     open: snoozeNextRing,
   },
   'editor-once': createEditorState(),
-  'editor-weekly-error': {
-    open: async page => {
-      await createEditorState('Weekly').open(page);
-      await tapButton(page, 'Save');
-    },
-  },
+  'editor-weekly-error': createState(
+    {},
+    'New alarm',
+    tapRadio('Weekly'),
+    'Save',
+  ),
   'editor-interval': {
     phone: SAMPLES,
     open: page => getRow(page, 'Bins out').click(),
@@ -113,12 +105,7 @@ export const ALARM_STATES = {
         .scrollIntoViewIfNeeded();
     },
   },
-  'editor-date': {
-    open: async page => {
-      await tapButton(page, 'New alarm');
-      await tapButton(page, /^Date/);
-    },
-  },
+  'editor-date': createState({}, 'New alarm', /^Date/),
   'editor-type-time': { phone: SAMPLES, open: openEditorThen('Type the time') },
   'editor-category': { phone: SAMPLES, open: openEditorThen(/^Category/) },
   'editor-snooze-length': {
@@ -126,12 +113,7 @@ export const ALARM_STATES = {
     open: openEditorThen(/^Snooze length/),
   },
   'editor-delete': { phone: SAMPLES, open: openEditorThen('Delete alarm') },
-  'editor-discard': {
-    open: async page => {
-      await createEditorState('Weekly').open(page);
-      await tapButton(page, 'Cancel');
-    },
-  },
+  'editor-discard': createState({}, 'New alarm', tapRadio('Weekly'), 'Cancel'),
   ringing: {
     phone: SAMPLES,
     open: async page => {

@@ -1,6 +1,8 @@
 import { openApp } from '../support/phone';
 import { ALARM_STATES } from './alarmStates';
+import { CATEGORY_STATES } from './categoryStates';
 import { SETTINGS_STATES } from './settingsStates';
+import { SOUND_STATES } from './soundStates';
 import { UPCOMING_STATES } from './upcomingStates';
 
 const ANIMATION_MS = 700;
@@ -11,6 +13,8 @@ const ANIMATION_MS = 700;
  */
 export const STATES = {
   ...ALARM_STATES,
+  ...SOUND_STATES,
+  ...CATEGORY_STATES,
   ...SETTINGS_STATES,
   ...UPCOMING_STATES,
 };
