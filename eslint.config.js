@@ -68,7 +68,9 @@ module.exports = [
   },
   {
     files: ['test/**'],
-    languageOptions: { globals: { jest: 'readonly', expect: 'readonly', beforeEach: 'readonly' } },
+    languageOptions: {
+      globals: { jest: 'readonly', expect: 'readonly', beforeEach: 'readonly' },
+    },
   },
   {
     // Binary audio formats are defined in bit operations.

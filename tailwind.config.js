@@ -29,7 +29,6 @@ module.exports = {
     // Only text follows the user's text size, so only font sizes are in rem.
     spacing: mapEntries(defaultTheme.spacing, toPixels),
     borderRadius: {
-      tile: '12px',
       field: '16px',
       card: '24px',
       banner: '28px',
@@ -42,7 +41,6 @@ module.exports = {
       headline: createFontSize(18, 24),
       body: createFontSize(16, 22),
       secondary: createFontSize(14, 19),
-      caption: createFontSize(12, 16),
     },
   },
   plugins: [

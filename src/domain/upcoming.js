@@ -1,7 +1,7 @@
 /** The rings still to come, by calendar day. `time` is `{ now, timeZone }`. */
-import { getFirstDayOfMonth, toEpochDay } from './calendar';
+import { getFirstDayOfMonth } from './calendar';
 import { getLocalEpochDay, getLocalTime, resolveLocalTime } from './localTime';
-import { findExcludedRange } from './recurrence';
+import { findExcludedRange, getOccurrenceDay } from './recurrence';
 import { createDayFinder } from './repeatRule';
 
 /**
@@ -24,7 +24,7 @@ export const listMonthRings = (alarms, monthIndex, { now, timeZone }) => {
     );
   for (const alarm of enabledAlarms) {
     const findDay = createDayFinder(alarm.rule);
-    const lastFiredDay = alarm.lastFiredKey && toEpochDay(alarm.lastFiredKey);
+    const lastFiredDay = getOccurrenceDay(alarm, alarm.lastFiredKey);
     const isPastToday = resolveLocalTime(today, alarm, timeZone) <= now;
     for (let day = findDay(startDay); day < endDay; day = findDay(day + 1)) {
       if (day !== lastFiredDay && !(day === today && isPastToday)) {

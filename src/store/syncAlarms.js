@@ -15,7 +15,7 @@ import { createSnapshot } from '../domain/snapshot';
 import { TIMEOUT_CODE, createSchedulerCaller } from './callScheduler';
 import { readTime } from './readTime';
 import { selectActiveRings, selectAllSounds } from './selectors';
-import { collectionsSynced } from './sharedActions';
+import { collectionsSynced } from './crossSliceActions';
 import { schedulesSettled } from './slices/alarms';
 import { statusChanged } from './slices/status';
 

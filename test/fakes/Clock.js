@@ -42,7 +42,9 @@ export class Clock {
   }
 
   runTimersUntil(endAt) {
-    while (this.runNextTimer(endAt)) {}
+    while (this.runNextTimer(endAt)) {
+      // A timer's callback may have started another.
+    }
   }
 
   /** Lets pending promises settle after each timer, as real time would. */

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/constants/time';
-import { allDataDeleted } from '../../src/store/sharedActions';
+import { allDataDeleted } from '../../src/store/crossSliceActions';
 import { alarmDeleted } from '../../src/store/slices/alarms';
 import { saveAlarm, setAlarmEnabled } from '../../src/store/thunks/alarms';
 import { DAILY_RULE, createAlarm, createUuid } from '../createAlarm';

@@ -1,5 +1,5 @@
 import { BUILT_IN_SOUNDS } from '../../src/constants/sounds';
-import { allDataDeleted } from '../../src/store/sharedActions';
+import { allDataDeleted } from '../../src/store/crossSliceActions';
 import { alarmDeleted } from '../../src/store/slices/alarms';
 import { categoryDeleted } from '../../src/store/slices/categories';
 import { soundDeleted } from '../../src/store/slices/sounds';

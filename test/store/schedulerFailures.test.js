@@ -1,6 +1,6 @@
 import { SCHEDULER_TIMEOUT_MS } from '../../src/constants/scheduler';
 import { isUnscheduled } from '../../src/domain/alarm';
-import { allDataDeleted } from '../../src/store/sharedActions';
+import { allDataDeleted } from '../../src/store/crossSliceActions';
 import { alarmDeleted } from '../../src/store/slices/alarms';
 import { saveAlarm, setAlarmEnabled } from '../../src/store/thunks/alarms';
 import { snoozeRing, stopRing } from '../../src/store/thunks/rings';

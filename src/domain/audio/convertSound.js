@@ -5,7 +5,7 @@ import { parseSound } from './parseSound';
 import { createSoundError, createUnreadableError } from './soundError';
 import { createWavFile } from './wavFile';
 
-export const MAX_SOUND_DURATION_SEC = 30;
+const MAX_SOUND_DURATION_SEC = 30;
 export const MAX_SOUND_SIZE_BYTES = 10 * 1024 * 1024;
 
 // IMA4 pads a 30 s export to a whole packet, which adds up to 8 ms.

@@ -1,6 +1,6 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { DEFAULT_SOUND_ID } from '../../constants/sounds';
-import { addCollectionCases } from '../sharedActions';
+import { addCollectionCases } from '../crossSliceActions';
 import { categoryDeleted } from './categories';
 import { soundDeleted } from './sounds';
 

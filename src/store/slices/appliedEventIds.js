@@ -1,5 +1,5 @@
 import { createReducer } from '@reduxjs/toolkit';
-import { collectionsSynced } from '../sharedActions';
+import { collectionsSynced } from '../crossSliceActions';
 
 /**
  * The logged events that were applied and may still be unacknowledged. Without

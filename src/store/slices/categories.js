@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { PRESET_CATEGORIES } from '../../constants/categories';
 import { MAX_CUSTOM_CATEGORY_COUNT } from '../../constants/limits';
-import { allDataDeleted } from '../sharedActions';
+import { allDataDeleted } from '../crossSliceActions';
 
 const categoriesSlice = createSlice({
   name: 'categories',

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { addCollectionCases } from '../sharedActions';
+import { addCollectionCases } from '../crossSliceActions';
 import { alarmDeleted } from './alarms';
 
 const findRing = (ringEvents, alarmId) =>

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { DEFAULT_SNOOZE_MINUTES } from '../../constants/limits';
 import { DEFAULT_SOUND_ID } from '../../constants/sounds';
-import { allDataDeleted } from '../sharedActions';
+import { allDataDeleted } from '../crossSliceActions';
 import { soundDeleted } from './sounds';
 
 export const DEFAULT_SETTINGS = {

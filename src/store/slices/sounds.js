@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { allDataDeleted } from '../sharedActions';
+import { allDataDeleted } from '../crossSliceActions';
 
 /** Imported sounds only; the built-in ones are constants. */
 const soundsSlice = createSlice({

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { allDataDeleted } from '../sharedActions';
+import { allDataDeleted } from '../crossSliceActions';
 
 export const INITIAL_STATUS = {
   permission: null,

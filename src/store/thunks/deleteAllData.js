@@ -1,4 +1,4 @@
-import { allDataDeleted } from '../sharedActions';
+import { allDataDeleted } from '../crossSliceActions';
 import { syncAlarms } from '../syncAlarms';
 
 /** Attempts every step even if one fails, and resolves with whether all succeeded. */
