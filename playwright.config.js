@@ -15,6 +15,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'tests', testMatch: '*.spec.js' },
     { name: 'screenshots', testMatch: 'captureScreenshots.js' },
+    { name: 'benchmark', testMatch: 'measureScreens.js' },
   ],
   use: {
     baseURL,

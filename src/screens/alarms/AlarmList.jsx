@@ -97,7 +97,8 @@ const AlarmList = () => {
         removeClippedSubviews={false}
         showsVerticalScrollIndicator={false}
         initialNumToRender={7}
-        windowSize={7}
+        // Every mounted row animates on a reorder or filter, off screen too.
+        windowSize={3}
         contentContainerStyle={[
           CONTENT_STYLE,
           { paddingBottom: insets.bottom + TOOLBAR_CLEARANCE },
