@@ -47,7 +47,7 @@
     </style>
   </head>
   <body>
-    <iframe title="Larkbell" src="phone.html"></iframe>
+    <iframe title="Larkbell" src="phone.html#root"></iframe>
     <form>
       <h1>Preview</h1>
       <p>

@@ -35,6 +35,10 @@
       #root {
         display: flex;
       }
+      /* Inside the frame of index.html, give the safe-area library's probe some insets. */
+      #root:target ~ [style*='safe-area-inset-top'] {
+        padding: 24px 0 18px !important;
+      }
       /* A phone draws no focus ring around a tapped field, and selects no labels. */
       input {
         outline: none;

@@ -8,7 +8,7 @@ import {
   jumpToNextRing,
   tapButton,
 } from '../support/phone';
-import { createState, tapRadio } from './createState';
+import { createState, scrollToText, tapRadio } from './createState';
 
 const SAMPLES = { alarms: SAMPLE_ALARMS };
 const LONGEST_ALARM = createAlarm({
@@ -38,6 +38,15 @@ const snoozeNextRing = async page => {
   await tapButton(page, /^Snooze \d/);
   await page.getByText(/^Snoozed for/).waitFor();
 };
+
+const breakWheelPicker = page =>
+  page.evaluate(() => {
+    // React logs the error that this state is about.
+    console.error = () => {};
+    globalThis.preview.services.WheelPicker = () => {
+      throw new Error('WheelPicker failed to render');
+    };
+  });
 
 export const ALARM_STATES = {
   list: { phone: SAMPLES },
@@ -125,6 +134,12 @@ export const ALARM_STATES = {
     phone: { alarms: [LONGEST_ALARM, { ...LONGEST_ALARM, id: createUuid(2) }] },
     open: jumpToNextRing,
   },
+  recovery: createState(
+    {},
+    breakWheelPicker,
+    'New alarm',
+    scrollToText('Something went wrong'),
+  ),
   'permission-denied': {
     phone: { permission: 'denied' },
     open: page => tapButton(page, /^Alarms can’t ring/),
