@@ -11,6 +11,7 @@ import {
   getRow,
   jumpToNextRing,
   openApp,
+  setColorScheme,
   tapButton,
   test,
 } from './support/phone';
@@ -18,14 +19,8 @@ import {
 const MIN_CONTRAST_RATIO = 4.5;
 const MIN_TARGET_SIZE = 44;
 const COLOR_SCHEMES = ['light', 'dark'];
-const THEME_CHANGE_MS = 300;
 const CONTROL_SELECTOR =
   'button, input, [tabindex="0"], [role=radio], [role=switch], [role=checkbox], [role=slider]';
-
-const setColorScheme = async (page, colorScheme) => {
-  await page.emulateMedia({ colorScheme });
-  await page.waitForTimeout(THEME_CHANGE_MS);
-};
 
 const listAxeViolations = page =>
   page.evaluate(async () => {
@@ -193,4 +188,10 @@ test.describe('at 200% text on a 320 pt screen', () => {
       ).toBeInViewport({ ratio: 1 });
     });
   }
+
+  test('a blocked Save scrolls to its error', async ({ page }) => {
+    await openState(page, STATES['editor-weekly-error'], LARGE_TEXT);
+
+    await expect(page.getByText('Choose at least one day')).toBeInViewport();
+  });
 });

@@ -1,6 +1,6 @@
 /** `npm run screenshots` writes screenshots/<variant>/<state>-<theme>.png. */
 import { STATES, openState } from './states';
-import { test } from './support/phone';
+import { setColorScheme, test } from './support/phone';
 
 const REGULAR_PHONE = {
   viewport: { width: 390, height: 844 },
@@ -33,8 +33,7 @@ for (const [variantName, { viewport, insets, device }] of Object.entries(
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await openState(page, state, device);
       for (const colorScheme of ['light', 'dark']) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(200);
+        await setColorScheme(page, colorScheme);
         await page.screenshot({
           path: `screenshots/${variantName}/${stateName}-${colorScheme}.png`,
         });

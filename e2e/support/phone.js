@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createSampleAlarms } from '../../dev/sampleAlarms';
+import { THEME_COLORS } from '../../src/constants/theme';
 import { getTimeZone } from '../../test/fakes/getTimeZone';
 import { toStoredValues } from '../../test/fakes/Storage';
 
@@ -62,6 +63,15 @@ export const openApp = async (
 /** The list row of the alarm whose label is `label`. */
 export const getRow = (page, label) =>
   page.getByRole('button', { name: new RegExp(`^\\d[^,]*, ${label},`) });
+
+/** Resolves when the page background, which JavaScript draws, has that theme. */
+export const setColorScheme = async (page, colorScheme) => {
+  await page.emulateMedia({ colorScheme });
+  await page
+    .locator(`stop[stop-color="${THEME_COLORS[colorScheme].page}" i]`)
+    .first()
+    .waitFor({ state: 'attached' });
+};
 
 export const jumpToNextRing = page =>
   page.evaluate(() => globalThis.preview.jumpToNextRing());

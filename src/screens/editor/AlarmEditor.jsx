@@ -7,6 +7,7 @@ import DeleteRow from '../../components/DeleteRow';
 import ScrollScreen from '../../components/ScrollScreen';
 import { canExclude } from '../../domain/exclusions';
 import { useAlarmFeedback } from '../../hooks/useAlarmFeedback';
+import { useLargeText } from '../../hooks/useStatus';
 import { selectAlarm } from '../../store/selectors';
 import AlarmOptions from './components/AlarmOptions';
 import ExclusionOptions from './components/ExclusionOptions';
@@ -21,7 +22,9 @@ const AlarmEditor = ({ route }) => {
   const { alarmId, initialValues } = route.params ?? {};
   const { t } = useTranslation();
   const { deleteAfterConfirmation } = useAlarmFeedback();
+  const isTextLarge = useLargeText();
   const scrollRef = useRef(null);
+  const ruleCardTopRef = useRef(0);
   const alarm = useSelector(state => selectAlarm(state, alarmId));
   const { form, save, closeEditor } = useAlarmForm(alarm, initialValues);
   const preview = useRingPreview(form.values, alarm);
@@ -29,7 +32,10 @@ const AlarmEditor = ({ route }) => {
   const handleSave = async () => {
     const errors = await save();
     if (errors.date || errors.weekdays || errors.every) {
-      scrollRef.current.scrollTo({ y: 0 });
+      // At large text sizes the wheels and the error do not fit on one screen.
+      scrollRef.current.scrollTo({
+        y: isTextLarge ? ruleCardTopRef.current : 0,
+      });
     }
   };
 
@@ -48,7 +54,12 @@ const AlarmEditor = ({ route }) => {
       >
         <TimePicker />
         <NextRingLine preview={preview} />
-        <View className="gap-3">
+        <View
+          className="gap-3"
+          onLayout={event => {
+            ruleCardTopRef.current = event.nativeEvent.layout.y;
+          }}
+        >
           <RuleCard preview={preview} />
           <AlarmOptions />
           {alarm && canExclude(alarm) && form.values.mode !== 'once' && (
