@@ -2,6 +2,8 @@ export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+export const MIDNIGHT = { hour: 0, minute: 0 };
+
 /** ISO weekday numbers, Monday first. */
 export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 

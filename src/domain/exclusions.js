@@ -2,11 +2,10 @@
  * Skips and pauses: `alarm.excludedRanges`, each `{ kind, startDate, endDate }`
  * with inclusive local dates. `time` is `{ now, timeZone }`.
  */
+import { MIDNIGHT } from '../constants/time';
 import { addDays, toEpochDay, toIsoDate } from './calendar';
 import { getLocalDate, resolveLocalTime } from './localTime';
 import { getNextOccurrence } from './recurrence';
-
-const MIDNIGHT = { hour: 0, minute: 0 };
 
 const compareStartDates = (first, second) =>
   toEpochDay(first.startDate) - toEpochDay(second.startDate);

@@ -50,6 +50,9 @@ export const getLocalTime = (epochMs, timeZone) => {
   };
 };
 
+export const compareTimesOfDay = (first, second) =>
+  first.hour - second.hour || first.minute - second.minute;
+
 /** Binary search for the first minute in `(startMs, endMs]` with a new offset. */
 const findTransition = (startMs, endMs, timeZone) => {
   const startOffsetMs = getOffsetMs(startMs, timeZone);

@@ -1,6 +1,11 @@
 /** The rings still to come, by calendar day. `time` is `{ now, timeZone }`. */
 import { getFirstDayOfMonth } from './calendar';
-import { getLocalEpochDay, getLocalTime, resolveLocalTime } from './localTime';
+import {
+  compareTimesOfDay,
+  getLocalEpochDay,
+  getLocalTime,
+  resolveLocalTime,
+} from './localTime';
 import { findExcludedRange, getOccurrenceDay } from './recurrence';
 import { createDayFinder } from './repeatRule';
 
@@ -18,10 +23,7 @@ export const listMonthRings = (alarms, monthIndex, { now, timeZone }) => {
   }
   const enabledAlarms = alarms
     .filter(alarm => alarm.enabled)
-    .sort(
-      (first, second) =>
-        first.hour - second.hour || first.minute - second.minute,
-    );
+    .sort(compareTimesOfDay);
   for (const alarm of enabledAlarms) {
     const findDay = createDayFinder(alarm.rule);
     const lastFiredDay = getOccurrenceDay(alarm, alarm.lastFiredKey);

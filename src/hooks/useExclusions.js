@@ -68,7 +68,7 @@ export const useExclusions = () => {
   };
 
   /** Asks for dates, then pauses the repeating ones of `alarms`. */
-  const pause = async (title, alarms) => {
+  const requestPause = async (title, alarms) => {
     const range = await openOverlay(PauseSheet, { title, alarms });
     if (range) {
       const previousRanges = dispatch(
@@ -103,5 +103,5 @@ export const useExclusions = () => {
     );
   };
 
-  return { skipNext, pause, removeRange, getRemoveLabel };
+  return { skipNext, requestPause, removeRange, getRemoveLabel };
 };

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { MAX_ALARM_COUNT } from '../constants/limits';
 import { BUILT_IN_SOUNDS } from '../constants/sounds';
+import { compareTimesOfDay } from '../domain/localTime';
 
 export const ALL_FILTER = 'all';
 export const PINNED_FILTER = 'pinned';
@@ -28,6 +29,11 @@ export const selectAllSounds = createSelector(
 
 export const selectSound = (state, soundId) =>
   selectAllSounds(state).find(sound => sound.id === soundId);
+
+export const selectHasAlarms = state => state.alarms.length > 0;
+
+export const selectHasEnabledAlarm = state =>
+  state.alarms.some(alarm => alarm.enabled);
 
 export const selectIsAlarmLimitReached = state =>
   state.alarms.length >= MAX_ALARM_COUNT;
@@ -83,8 +89,7 @@ const selectSortedRings = createSelector(
       .sort(
         (first, second) =>
           first.fireAt - second.fireAt ||
-          first.alarm.hour - second.alarm.hour ||
-          first.alarm.minute - second.alarm.minute,
+          compareTimesOfDay(first.alarm, second.alarm),
       ),
 );
 

@@ -1,11 +1,10 @@
 import { ALARM_EVENT_TYPES } from '../constants/scheduler';
 import { OVERDUE_LIMIT_MS } from '../constants/time';
+import { MIDNIGHT } from '../constants/time';
 import { resolveLocalTime } from '../domain/localTime';
 import { readTime } from './readTime';
 import { statusChanged } from './slices/status';
 import { syncAlarms } from './syncAlarms';
-
-const MIDNIGHT = { hour: 0, minute: 0 };
 
 // Lets the scheduler's own event arrive first.
 const RING_SYNC_DELAY_MS = 1000;

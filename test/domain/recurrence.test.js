@@ -4,6 +4,7 @@ import {
 } from '../../src/domain/recurrence';
 import { createAlarm } from '../createAlarm';
 import { getTimeZone } from '../fakes/getTimeZone';
+import { createDayOfMonthRule, createNthWeekdayRule } from '../createRule';
 
 const listFireTimes = (overrides, now, count, timeZoneId = 'UTC') =>
   listNextOccurrences(
@@ -18,29 +19,18 @@ const expectDates = (overrides, now, expectedDates) =>
     expectedDates.map(date => `${date}T07:00`),
   );
 
-const everyDays = (every, startDate) => ({
+const createDayIntervalRule = (every, startDate) => ({
   mode: 'interval',
   unit: 'day',
   every,
   startDate,
 });
-const everyWeeks = (every, startDate, weekdays) => ({
+const createWeekIntervalRule = (every, startDate, weekdays) => ({
   mode: 'interval',
   unit: 'week',
   every,
   startDate,
   weekdays,
-});
-const onDay = dayOfMonth => ({
-  mode: 'monthly',
-  monthlyKind: 'dayOfMonth',
-  dayOfMonth,
-});
-const onNth = (nth, weekday) => ({
-  mode: 'monthly',
-  monthlyKind: 'nthWeekday',
-  nth,
-  weekday,
 });
 
 describe('one-time', () => {
@@ -66,64 +56,79 @@ test.each([
   ],
   [
     'every 2 days counts from the start date',
-    everyDays(2, '2024-02-27'),
+    createDayIntervalRule(2, '2024-02-27'),
     '2024-02-28',
     ['2024-02-29', '2024-03-02'],
   ],
   [
     'an interval waits for a future start date',
-    everyDays(1, '2027-06-01'),
+    createDayIntervalRule(1, '2027-06-01'),
     '2027-01-01',
     ['2027-06-01', '2027-06-02'],
   ],
   [
     'every 365 days drifts in a leap year',
-    everyDays(365, '2027-03-01'),
+    createDayIntervalRule(365, '2027-03-01'),
     '2027-03-02',
     ['2028-02-29', '2029-02-28'],
   ],
   [
     'an old start date keeps its pattern',
-    everyDays(7, '1971-01-01'),
+    createDayIntervalRule(7, '1971-01-01'),
     '2027-01-02',
     ['2027-01-08'],
   ],
   [
     'every 2 weeks has no ring before the start date',
-    everyWeeks(2, '2027-01-06', [1, 5]),
+    createWeekIntervalRule(2, '2027-01-06', [1, 5]),
     '2027-01-01',
     ['2027-01-08', '2027-01-18', '2027-01-22'],
   ],
   [
     'a Sunday start date ends week 0',
-    everyWeeks(2, '2027-01-10', [1, 7]),
+    createWeekIntervalRule(2, '2027-01-10', [1, 7]),
     '2027-01-01',
     ['2027-01-10', '2027-01-18', '2027-01-24'],
   ],
   [
     'day 31 falls on the last day of a short month',
-    onDay(31),
+    createDayOfMonthRule(31),
     '2027-01-01',
     ['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30'],
   ],
   [
     'day 30 falls on 29 February in a leap year',
-    onDay(30),
+    createDayOfMonthRule(30),
     '2028-02-01',
     ['2028-02-29', '2028-03-30'],
   ],
-  ['2100 is not a leap year', onDay(29), '2100-02-01', ['2100-02-28']],
-  ['the 2nd Friday', onNth(2, 5), '2024-05-01', ['2024-05-10', '2024-06-14']],
-  ['the 1st Friday can be day 1', onNth(1, 5), '2026-12-20', ['2027-01-01']],
+  [
+    '2100 is not a leap year',
+    createDayOfMonthRule(29),
+    '2100-02-01',
+    ['2100-02-28'],
+  ],
+  [
+    'the 2nd Friday',
+    createNthWeekdayRule(2, 5),
+    '2024-05-01',
+    ['2024-05-10', '2024-06-14'],
+  ],
+  [
+    'the 1st Friday can be day 1',
+    createNthWeekdayRule(1, 5),
+    '2026-12-20',
+    ['2027-01-01'],
+  ],
   [
     'the 4th Friday is not the 5th',
-    onNth(4, 5),
+    createNthWeekdayRule(4, 5),
     '2027-01-01',
     ['2027-01-22', '2027-02-26'],
   ],
   [
     'the last Friday is the 5th or the 4th',
-    onNth(-1, 5),
+    createNthWeekdayRule(-1, 5),
     '2027-01-01',
     ['2027-01-29', '2027-02-26'],
   ],
@@ -199,7 +204,7 @@ describe('excludedRanges', () => {
   test('does not move an interval pattern', () => {
     const excludedRanges = [pause('2027-01-02', '2027-01-05')];
     expectDates(
-      { excludedRanges, rule: everyDays(3, '2027-01-01') },
+      { excludedRanges, rule: createDayIntervalRule(3, '2027-01-01') },
       '2027-01-02',
       ['2027-01-07'],
     );

@@ -13,6 +13,7 @@ import { useReducedMotion } from '../../hooks/useStatus';
 import {
   ALL_FILTER,
   selectFilters,
+  selectHasAlarms,
   selectPinnedAlarmIds,
   selectUnpinnedAlarmIds,
 } from '../../store/selectors';
@@ -49,7 +50,7 @@ const AlarmList = () => {
   if (filter !== chosenFilter) {
     setChosenFilter(filter);
   }
-  const hasAlarms = useSelector(state => state.alarms.length > 0);
+  const hasAlarms = useSelector(selectHasAlarms);
   const pinnedIds = useSelector(
     state => selectPinnedAlarmIds(state, filter),
     shallowEqual,

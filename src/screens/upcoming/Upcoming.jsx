@@ -14,6 +14,7 @@ import { NIGHT_HOUR } from '../../constants/theme';
 import { getMonthIndex, toIsoDate } from '../../domain/calendar';
 import { useStatus } from '../../hooks/useStatus';
 import { formatLongDate } from '../../localization/formatDate';
+import { selectHasEnabledAlarm } from '../../store/selectors';
 import UpcomingRow from './components/UpcomingRow';
 import { useUpcomingRings } from './hooks/useUpcomingRings';
 
@@ -22,9 +23,7 @@ const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: 16 };
 
 const EmptyDay = () => {
   const { t } = useTranslation();
-  const hasEnabledAlarm = useSelector(state =>
-    state.alarms.some(alarm => alarm.enabled),
-  );
+  const hasEnabledAlarm = useSelector(selectHasEnabledAlarm);
   const key = hasEnabledAlarm ? 'upcoming.emptyDay' : 'upcoming.empty';
   return (
     <EmptyState

@@ -6,7 +6,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import SkyFill from '../../../components/SkyFill';
 import { NIGHT_HOUR } from '../../../constants/theme';
-import { selectNextRing } from '../../../store/selectors';
+import { selectHasAlarms, selectNextRing } from '../../../store/selectors';
 import NextRingCard from './NextRingCard';
 
 const AllOffCard = () => {
@@ -29,7 +29,7 @@ const AllOffCard = () => {
 
 const NextRingBanner = () => {
   const nextRing = useSelector(selectNextRing, shallowEqual);
-  const hasAlarms = useSelector(state => state.alarms.length > 0);
+  const hasAlarms = useSelector(selectHasAlarms);
   if (nextRing) {
     return <NextRingCard {...nextRing} />;
   }

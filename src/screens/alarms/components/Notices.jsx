@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Notice from '../../../components/Notice';
+import { selectHasEnabledAlarm } from '../../../store/selectors';
 import { statusChanged } from '../../../store/slices/status';
 import { syncAlarms } from '../../../store/syncAlarms';
 
@@ -14,9 +15,7 @@ const Notices = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const status = useSelector(state => state.status);
-  const hasEnabledAlarm = useSelector(state =>
-    state.alarms.some(alarm => alarm.enabled),
-  );
+  const hasEnabledAlarm = useSelector(selectHasEnabledAlarm);
   const openHelp = () => navigation.navigate('PermissionHelp');
   const retry = () => dispatch(syncAlarms());
 

@@ -8,7 +8,7 @@ import { selectCategory } from '../../../store/selectors';
 /** Shown while `filter` is a category with a repeating alarm that is on. */
 const PauseCategoryButton = ({ filter }) => {
   const { t } = useTranslation();
-  const { pause } = useExclusions();
+  const { requestPause } = useExclusions();
   const category = useSelector(state => selectCategory(state, filter));
   const alarms = useSelector(
     state => state.alarms.filter(alarm => alarm.categoryId === filter),
@@ -25,7 +25,7 @@ const PauseCategoryButton = ({ filter }) => {
       icon={RANGE_ICONS.pause}
       label={label}
       containerClassName="mx-4 mt-3"
-      onPress={() => pause(label, alarms)}
+      onPress={() => requestPause(label, alarms)}
     />
   );
 };

@@ -15,7 +15,8 @@ const REMOVE_ICONS = { skip: faRotateLeft, pause: faPlay };
 export const useExclusionActions = alarm => {
   const { t } = useTranslation();
   const ranges = useCurrentRanges(alarm);
-  const { skipNext, pause, removeRange, getRemoveLabel } = useExclusions();
+  const { skipNext, requestPause, removeRange, getRemoveLabel } =
+    useExclusions();
   if (!canExclude(alarm)) {
     return [];
   }
@@ -36,7 +37,9 @@ export const useExclusionActions = alarm => {
   return [
     createAction('skip', t('exclusions.skipNext'), () => skipNext(alarm)),
     createAction('pause', t('exclusions.pause'), () =>
-      pause(t('exclusions.pauseTitle', { name: formatLabel(alarm) }), [alarm]),
+      requestPause(t('exclusions.pauseTitle', { name: formatLabel(alarm) }), [
+        alarm,
+      ]),
     ),
   ];
 };

@@ -20,7 +20,8 @@ import { formatRange } from '../../../localization/formatRange';
 const ExclusionOptions = ({ alarm, canSkip }) => {
   const { t } = useTranslation();
   const today = useStatus('today');
-  const { skipNext, pause, removeRange, getRemoveLabel } = useExclusions();
+  const { skipNext, requestPause, removeRange, getRemoveLabel } =
+    useExclusions();
   const ranges = useCurrentRanges(alarm).filter(
     range => canSkip || range.kind !== 'skip',
   );
@@ -57,9 +58,10 @@ const ExclusionOptions = ({ alarm, canSkip }) => {
           icon={RANGE_ICONS.pause}
           title={t('exclusions.pause')}
           onPress={() =>
-            pause(t('exclusions.pauseTitle', { name: formatLabel(alarm) }), [
-              alarm,
-            ])
+            requestPause(
+              t('exclusions.pauseTitle', { name: formatLabel(alarm) }),
+              [alarm],
+            )
           }
         />
       </RowGroup>
